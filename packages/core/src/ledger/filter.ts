@@ -1,0 +1,77 @@
+import type { Day } from '../calendar/index.ts';
+import type { Id, Transaction } from '../rows/index.ts';
+import { foldText, searchWords } from '../text/index.ts';
+import { bucketsIn, type Ledger } from './ledger.ts';
+import { sideOf, type Side } from './turnover.ts';
+
+/** Stands in a filter for "no category" or "no author". */
+export const NONE = 'none';
+
+/** A part that is left out lets every row through. */
+export interface EntryFilter {
+  accountIds?: readonly Id[];
+  categoryIds?: readonly Id[];
+  /** Spending includes refunds, exactly as reports count it. */
+  type?: Side | 'transfer';
+  from?: Day;
+  to?: Day;
+  memberId?: Id;
+  query?: string;
+}
+
+export function passesFilter(row: Transaction, filter: Omit<EntryFilter, 'query'>): boolean {
+  const { accountIds, categoryIds, type, from, to, memberId } = filter;
+  return (
+    (!from || row.date >= from) &&
+    (!to || row.date <= to) &&
+    (!type || (type === 'transfer' ? row.type : sideOf(row)) === type) &&
+    (!memberId || (row.createdBy ?? NONE) === memberId) &&
+    (!categoryIds || categoryIds.includes(row.categoryId ?? NONE)) &&
+    (!accountIds || accountIds.some((id) => id === row.accountId || id === row.toAccountId))
+  );
+}
+
+const foldedNotes = new WeakMap<readonly Transaction[], string[]>();
+
+/** A month's notes are folded in one call and kept until the month changes. No note holds a NUL. */
+function notesOf(rows: readonly Transaction[]): string[] {
+  const notes = foldedNotes.get(rows) ?? foldText(rows.map(({ note }) => note ?? '').join('\0')).split('\0');
+  foldedNotes.set(rows, notes);
+  return notes;
+}
+
+function wordTest(word: string, names: Readonly<Record<Id, string>>) {
+  const named = new Set<Id | null>();
+  for (const [id, name] of Object.entries(names)) if (foldText(name).includes(word)) named.add(id);
+  const figure = /^\d+([.,]\d+)?$/.test(word) ? Number(word.replace(',', '.')) : null;
+  return (row: Transaction, note: string) =>
+    note.includes(word) ||
+    (named.size > 0 &&
+      (named.has(row.categoryId) || named.has(row.accountId) || named.has(row.toAccountId))) ||
+    (figure !== null && Number(row.amount) === figure);
+}
+
+/**
+ * The loaded rows that match, newest first. Each word of the query must be in the note, be the amount,
+ * or be in the name of the row's category or account. `names` gives those names by id.
+ */
+export function findEntries(
+  ledger: Ledger,
+  filter: EntryFilter,
+  names: Readonly<Record<Id, string>> = {},
+  limit = Infinity,
+): Transaction[] {
+  const tests = searchWords(filter.query ?? '').map((word) => wordTest(word, names));
+  const found: Transaction[] = [];
+  for (const { rows } of bucketsIn(ledger, filter)) {
+    if (!rows) continue;
+    const notes = tests.length > 0 ? notesOf(rows) : [];
+    let at = 0;
+    for (const row of rows) {
+      const note = notes[at++] ?? '';
+      if (!tests.every((test) => test(row, note)) || !passesFilter(row, filter)) continue;
+      if (found.push(row) >= limit) return found;
+    }
+  }
+  return found;
+}

@@ -1,0 +1,3 @@
+export * from './errors.ts';
+export * from './requests.ts';
+export * from './sync.ts';

@@ -1,0 +1,11 @@
+export * from './account.ts';
+export * from './category.ts';
+export * from './change.ts';
+export * as field from './fields.ts';
+export { UNSAVED } from './fields.ts';
+export * from './goal.ts';
+export * from './ids.ts';
+export * from './note.ts';
+export * from './people.ts';
+export * from './reminder.ts';
+export * from './transaction.ts';
