@@ -1,3 +1,4 @@
+export * from './api-error.ts';
 export * from './errors.ts';
 export * from './requests.ts';
 export * from './sync.ts';
