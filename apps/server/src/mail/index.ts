@@ -1,0 +1,2 @@
+export * from './mailer.ts';
+export * from './messages.ts';

@@ -1,0 +1,2 @@
+export * from './rate-source.ts';
+export * from './rates.module.ts';
