@@ -1,0 +1,4 @@
+export type { Notice } from './filter.ts';
+export type { PaymentKind } from './kind.ts';
+export type { Payment } from './parse.ts';
+export * from './read.ts';

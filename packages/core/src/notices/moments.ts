@@ -1,0 +1,28 @@
+import { find } from './lexicon.ts';
+import { after, before, spansOf, type Span } from './spans.ts';
+
+const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
+const MONTH = '(?:0?[1-9]|1[0-2])';
+const YEAR = '(?:20[0-4]\\d|[1-3]\\d)';
+const dateWith = (mark: string): string =>
+  `(?:${DAY}${mark}${MONTH}|${MONTH}${mark}${DAY})${mark}${YEAR}|${YEAR}${mark}${MONTH}${mark}${DAY}`;
+const TIME = '(?:[01]?\\d|2[0-3])[:h][0-5]\\d(?::[0-5]\\d)?(?: ?[ap]m\\b)?';
+const NUMERIC = new RegExp(
+  `(?<!\\d|\\d[.-](?!\\d\\d:))(?:${['\\.', '/', '-'].map(dateWith).join('|')}|${TIME}|${DAY}/${DAY}|${MONTH}[/.]20[0-4]\\d)(?!\\d)`,
+  'g',
+);
+
+function datesAroundMonths(skeleton: string): Span[] {
+  return find(skeleton, 'month').flatMap((month) => {
+    const [day = ''] = /(?<![\d.,])[0-3]?\d(?:st|nd|rd|th|er|\.)?[ /-]?$/.exec(before(skeleton, month)) ?? [];
+    const pattern = day
+      ? /^(?:\.?,?[ /-]?20[0-4]\d|[/-]?[1-3]\d)(?!\d|[.,]\d)/
+      : /^\.?(?: [0-3]?\d(?:st|nd|rd|th)?)?(?:,? 20[0-4]\d)?(?!\d|[.,]\d| \d{3})/;
+    const [rest = ''] = pattern.exec(after(skeleton, month)) ?? [];
+    return /\d/.test(day + rest) ? [{ start: month.start - day.length, end: month.end + rest.length }] : [];
+  });
+}
+
+/** Dates and times that could be real ones: 91-44-07 is none. */
+export const findMoments = (skeleton: string): Span[] =>
+  [...spansOf(NUMERIC, skeleton), ...datesAroundMonths(skeleton)].sort((a, b) => a.start - b.start);

@@ -1,0 +1,88 @@
+/**
+ * What one language calls each thing that the rules look for, as phrases between commas.
+ *
+ * A phrase matches whole words, whatever their case or accents, and a space also matches a hyphen.
+ * `*` is any letters, `#` a small number, ` ~ ` a gap within one sentence, `(a|b)` a choice, and `?`
+ * makes the letter or bracket before it optional.
+ */
+export interface Vocabulary {
+  /** Names a password or code. Drops a text by itself. */
+  secret: string;
+  /** Would match `secret`, and is none. */
+  lookAlike: string;
+  /** Asks to keep something private. Drops a text by itself. */
+  secrecy: string;
+  /** Asks to type something in. */
+  entering: string;
+  /** What codes are for and how long they last. */
+  verifying: string;
+
+  /** Before a card's digits. */
+  card: string;
+  /** Before an account's digits. */
+  account: string;
+  /** Between a label and its digits. */
+  number: string;
+  /** Before the last digits of either. */
+  endsIn: string;
+  /** After the digits, where those come first. */
+  endingAfter?: string;
+  /** Before the number of an order, invoice or terminal. */
+  reference: string;
+  /** Before a telephone number. */
+  phone: string;
+  month: string;
+
+  /** Before the sum that moved. */
+  amount: string;
+  /** Before a sum that did not move. */
+  balance: string;
+  /** After a sum that did not move, or is one instalment. */
+  balanceAfter: string;
+  /** Before a sum that is the payment only when there is no other. */
+  extra: string;
+  /** Before one instalment's sum. */
+  each: string;
+  /** A number of instalments. */
+  instalments: string;
+
+  refund: string;
+  /** Calls something off: a refund if that was a purchase, and otherwise nothing. */
+  cancelled: string;
+  /** Money came to the reader, whatever else the text says. */
+  toReader: string;
+  /** Money left the reader, though a word in the phrase suggests income. */
+  fromReader: string;
+  income: string;
+  expense: string;
+  /** Money moved, but this does not say which way. */
+  movement: string;
+  /** A movement without another party. */
+  noParty: string;
+
+  /** Opens the closing advice on what to do about fraud. */
+  footer: string;
+  declined: string;
+  /** Waits for the reader to approve or pay. */
+  request: string;
+  /** Has yet to happen, or sums up what has. */
+  notNow: string;
+  advert: string;
+
+  /** Before a name, and hardly ever before anything else. */
+  at: string;
+  /** Before a name, among other things. */
+  toOrFrom?: string;
+  /** After a name. */
+  afterName?: string;
+  /** Before the name of the reader, or of the reader's card. */
+  notParty: string;
+  /** Small words inside names. */
+  joiner: string;
+  /** Marks a title as the sender's own name. */
+  bank: string;
+  /** Other words of banks' prose, which are therefore no name. */
+  prose: string;
+}
+
+export type Topic = keyof Vocabulary;
