@@ -1,0 +1,46 @@
+import { monthOf, type Day, type DayRange } from '../calendar/index.ts';
+import { bucketsIn, effectOn, type Ledger, type MonthBucket } from '../ledger/index.ts';
+import type { Minor } from '../money/index.ts';
+import type { Id, Transaction } from '../rows/index.ts';
+
+const picked = new WeakMap<MonthBucket, Map<Id, Transaction[]>>();
+
+function rowsOfBucket(cardId: Id, bucket: MonthBucket): Transaction[] {
+  const byCard = picked.get(bucket) ?? new Map<Id, Transaction[]>();
+  const rows =
+    byCard.get(cardId) ??
+    (bucket.rows ?? []).filter((row) => row.accountId === cardId || row.toAccountId === cardId);
+  picked.set(bucket, byCard.set(cardId, rows));
+  return rows;
+}
+
+/** A card's loaded rows in a range, newest first. */
+export const cardRows = (cardId: Id, ledger: Ledger, { from, to }: Partial<DayRange> = {}): Transaction[] =>
+  bucketsIn(ledger, { from, to }).flatMap((bucket) =>
+    rowsOfBucket(cardId, bucket).filter(({ date }) => (!from || date >= from) && (!to || date <= to)),
+  );
+
+interface Movement {
+  charged: Minor;
+  /** Credits and payments. */
+  received: Minor;
+}
+
+/** Everything dated up to a day. It reads the rows of that day's month only, and totals for the rest. */
+export function movementThrough(cardId: Id, ledger: Ledger, day: Day): Movement {
+  const lastMonth = monthOf(day);
+  const movement = { charged: 0, received: 0 };
+  for (const month in ledger) {
+    const flow = month < lastMonth && ledger[month]?.flows[cardId];
+    if (!flow) continue;
+    movement.received += flow[0];
+    movement.charged += flow[1];
+  }
+  const bucket = ledger[lastMonth];
+  for (const row of bucket ? rowsOfBucket(cardId, bucket) : []) {
+    if (row.date > day) continue;
+    const effect = effectOn(cardId, row);
+    movement[effect > 0 ? 'received' : 'charged'] += Math.abs(effect);
+  }
+  return movement;
+}

@@ -1,0 +1,37 @@
+export * from './card.ts';
+export * from './date-edits.ts';
+export { runningTerms, scheduleOf, type Instalment, type Terms, type TermsProblem } from './instalments.ts';
+export { openedOnOf, openingDebtOf, withoutInOpening } from './opening.ts';
+export * from './payments.ts';
+export {
+  movedDatesOf,
+  periodBefore,
+  periodHolding,
+  periodOf,
+  shiftPeriod,
+  usualDates,
+  type Period,
+  type StatementDates,
+} from './periods.ts';
+export {
+  deletePlan,
+  editPlan,
+  newPlan,
+  payOffPlan,
+  replacePlan,
+  type AbsorbProblem,
+  type PlanDetails,
+} from './plan-edits.ts';
+export { instalmentLabel, purchaseOf, runningPlans, type Purchase, type RunningPlan } from './plans.ts';
+export { positionOf, purchaseOutlook, type Position } from './position.ts';
+export {
+  billOf,
+  comingStatements,
+  statementOf,
+  statementSpan,
+  type Bill,
+  type PeriodTotal,
+  type Statement,
+  type StatementStatus,
+} from './statements.ts';
+export * from './true-balance.ts';

@@ -1,0 +1,38 @@
+import type { Day } from '../calendar/index.ts';
+import { effectOn } from '../ledger/index.ts';
+import { decimalOf, minorOf, negate, sumOf, type Minor } from '../money/index.ts';
+import type { Account, Transaction } from '../rows/index.ts';
+import { isCard, type Card } from './card.ts';
+import { periodBefore, type Period } from './periods.ts';
+
+/** A row that does not say when its balance was true was last known true when it was written. */
+export const openedOnOf = (account: Account): Day => account.openedOn ?? account.updatedAt.slice(0, 10);
+
+/** What was owed when the card was added. `unbilled` is negative for a card that began in credit. */
+export function openingDebtOf(card: Card): { billed: Minor; unbilled: Minor } {
+  const debt = negate(minorOf(card.openingBalance));
+  const billed = Math.max(0, Math.min(debt, minorOf(card.openingBilled ?? '0')));
+  return { billed, unbilled: debt - billed };
+}
+
+/** The part of the opening debt that a statement carries. */
+export function openingDebtIn(card: Card, { month }: Period): Minor {
+  const { billed, unbilled } = openingDebtOf(card);
+  if (unbilled < 0) return unbilled;
+  const billedIn = periodBefore(card, openedOnOf(card)).month;
+  return (month >= billedIn ? billed : 0) + (month > billedIn ? unbilled : 0);
+}
+
+/**
+ * The account with rows taken out of an opening balance that already included them, so that adding
+ * them moves neither today's balance nor, on a card, the amount due.
+ */
+export function withoutInOpening(account: Account, rows: readonly Transaction[]): Account {
+  const effectOf = (some: readonly Transaction[]) => sumOf(some, (row) => effectOn(account.id, row));
+  const openingBalance = decimalOf(minorOf(account.openingBalance) - effectOf(rows), account.currency);
+  if (!isCard(account)) return { ...account, openingBalance };
+
+  const { closes } = periodBefore(account, openedOnOf(account));
+  const billed = openingDebtOf(account).billed + effectOf(rows.filter(({ date }) => date <= closes));
+  return { ...account, openingBalance, openingBilled: decimalOf(Math.max(0, billed), account.currency) };
+}
