@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 /** Every code that the server answers with, for a whole request or one group of a push, and its status. */
 export const ERROR_STATUS = {
   invalidRequest: 400,
@@ -23,7 +25,7 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export interface ErrorAnswer {
-  code: ErrorCode;
-  message: string;
-}
+export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]);
+
+export const errorAnswerSchema = z.object({ code: errorCodeSchema, message: z.string() });
+export type ErrorAnswer = z.infer<typeof errorAnswerSchema>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { budgetSchema, field, type User } from '../rows/index.ts';
+import { budgetSchema, field, userSchema } from '../rows/index.ts';
 import { LANGUAGES } from '../text/index.ts';
 
 export const CODE_LENGTH = 6;
@@ -17,12 +17,13 @@ export const verifyRequestSchema = z.object({
 });
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
-export interface VerifyAnswer {
-  token: string;
+export const verifyAnswerSchema = z.object({
+  token: z.string(),
   /** True until Setup has been finished. */
-  firstSignIn: boolean;
-  user: User;
-}
+  firstSignIn: z.boolean(),
+  user: userSchema,
+});
+export type VerifyAnswer = z.infer<typeof verifyAnswerSchema>;
 
 export const newBudgetSchema = z.object({ name: budgetSchema.shape.name });
 export type NewBudget = z.infer<typeof newBudgetSchema>;

@@ -1,0 +1,97 @@
+import { decimalOf, MAX_MINOR, minorOf, sumOf } from '../money/index.ts';
+import { ApiError } from '../protocol/index.ts';
+import type { Change, Id, Transaction } from '../rows/index.ts';
+import { contributionsTo, hasEntries } from './normalise.ts';
+import { linksOf, relink, sidesOf } from './references.ts';
+import { changeAt, Visibility } from './visibility.ts';
+import type { World } from './world.ts';
+
+/** Restores what must hold between rows once a group is written to `draft`, or throws the group's refusal. */
+export function settle(before: World, draft: World, userId: Id, group: Change[]): void {
+  settlePlans(before, draft);
+  settleLinks(before, draft, userId, group);
+  settleAccounts(draft);
+  settleGoals(before, draft);
+}
+
+/** A pushed plan brings all its instalments, so any others are surplus. What is left must add up. */
+function settlePlans(before: World, draft: World): void {
+  const entries = new Set(draft.changed('transaction'));
+  const pushed = draft.changed('instalmentPlan').map(({ id }) => id);
+  const concerned = new Set<Id | null>(pushed);
+  for (const { id, instalmentPlanId } of entries) {
+    concerned.add(instalmentPlanId).add(before.get('transaction', id)?.instalmentPlanId ?? null);
+  }
+  for (const planId of concerned) {
+    const plan = draft.get('instalmentPlan', planId);
+    if (!plan) continue;
+    const kept: Transaction[] = [];
+    for (const entry of draft.all('transaction')) {
+      if (entry.instalmentPlanId !== plan.id || entry.deleted) continue;
+      if (entries.has(entry) || !pushed.includes(plan.id)) kept.push(entry);
+      else draft.put('transaction', { ...entry, deleted: true });
+    }
+    const belongs = ({ accountId, instalmentIndex: index }: Transaction) =>
+      accountId === plan.accountId && index !== null && index >= plan.firstIndex && index <= plan.count;
+    const total = plan.deleted ? 0 : minorOf(plan.total);
+    if (!kept.every(belongs) || sumOf(kept, ({ amount }) => minorOf(amount)) !== total) {
+      throw new ApiError('brokenPlan');
+    }
+  }
+}
+
+/**
+ * A link may point at what the user can see, or at what the group's stored rows already point at.
+ * One whose target no longer exists falls back to the stored link, so that the row itself is kept.
+ */
+function settleLinks(before: World, draft: World, userId: Id, group: Change[]): void {
+  const storedLinks = ({ kind, row }: Change) => {
+    const stored = changeAt(before, { kind, id: row.id });
+    return stored ? linksOf(stored) : [];
+  };
+  const allowed = new Set(group.flatMap(storedLinks).map(({ kind, id }) => kind + id));
+  for (const ref of draft.touched()) {
+    let change = changeAt(draft, ref);
+    if (!change) continue;
+    const stored = storedLinks(change);
+    for (const link of linksOf(change)) {
+      const storedId = stored.find(({ field }) => field === link.field)?.id ?? null;
+      if (link.id === storedId || allowed.has(link.kind + link.id)) continue;
+      if (before.get(link.kind, link.id)) {
+        if (!new Visibility(before).shows(link, userId)) throw new ApiError('forbidden');
+        allowed.add(link.kind + link.id);
+      } else if (!draft.get(link.kind, link.id)) {
+        change = relink(change, link, storedId);
+        draft.put(change.kind, change.row);
+      }
+    }
+  }
+}
+
+/** An account with entries is archived instead of deleted, whichever of the two arrives first. */
+function settleAccounts(draft: World): void {
+  const concerned = new Set([
+    ...draft.changed('account').map(({ id }) => id),
+    ...draft.changed('transaction').flatMap(sidesOf),
+  ]);
+  for (const id of concerned) {
+    const account = draft.get('account', id);
+    if (account?.deleted && hasEntries(draft, id)) {
+      draft.put('account', { ...account, deleted: false, archived: true });
+    }
+  }
+}
+
+function settleGoals(before: World, draft: World): void {
+  const concerned = new Set(draft.changed('goal').map(({ id }) => id));
+  for (const { id, goalId } of draft.changed('goalContribution')) {
+    concerned.add(goalId).add(before.get('goalContribution', id)?.goalId ?? goalId);
+  }
+  for (const id of concerned) {
+    const goal = draft.get('goal', id);
+    if (!goal) continue;
+    const saved = sumOf(contributionsTo(draft, id), ({ amount }) => minorOf(amount));
+    if (saved > MAX_MINOR) throw new ApiError('invalidAmount');
+    draft.put('goal', { ...goal, saved: decimalOf(saved, goal.currency) });
+  }
+}
