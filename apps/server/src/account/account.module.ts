@@ -1,0 +1,8 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.ts';
+import { SyncModule } from '../sync/sync.module.ts';
+import { AccountController } from './account.controller.ts';
+import { AccountService } from './account.service.ts';
+
+@Module({ imports: [AuthModule, SyncModule], controllers: [AccountController], providers: [AccountService] })
+export class AccountModule {}

@@ -1,0 +1,64 @@
+import { BUILT_IN_CATEGORIES } from '@cardfold/core/ledger';
+import { UNSAVED } from '@cardfold/core/rows';
+import pg from 'pg';
+import { DataSource, MigrationExecutor } from 'typeorm';
+import { ENTITIES } from './entities/index.ts';
+import { CategoryEntity } from './entities/ledger.ts';
+import { lockName } from './locks.ts';
+import { CreateTables1799280000000 } from './migrations/1799280000000-create-tables.ts';
+
+const MIGRATIONS = [CreateTables1799280000000];
+
+const CONNECT_PATIENCE_MS = 10_000;
+/** A server that vanishes in the middle of a write must not keep a household's rows locked. */
+const ABANDONED_TRANSACTION_MS = 60_000;
+
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(url: string): Promise<DataSource> {
+  const types = new pg.TypeOverrides();
+  // The only big integers are feed stamps, which a double holds exactly until the year 2255.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  // A calendar day is text, and never passes through a time zone.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+
+  const database = await new DataSource({
+    type: 'postgres',
+    url,
+    applicationName: 'cardfold',
+    entities: ENTITIES,
+    migrations: MIGRATIONS,
+    installExtensions: false,
+    connectTimeoutMS: CONNECT_PATIENCE_MS,
+    extra: {
+      types,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECT_PATIENCE_MS,
+      idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+    },
+  }).initialize();
+  try {
+    await migrate(database);
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+}
+
+/** Servers that start together take turns, and the later ones find nothing to do. */
+function migrate(database: DataSource): Promise<void> {
+  return database.transaction(async (manager) => {
+    await lockName(manager, 'migrations');
+    await new MigrationExecutor(database, manager.queryRunner).executePendingMigrations();
+    const builtIn = BUILT_IN_CATEGORIES.map(({ id, kind, icon, key }) => ({
+      id,
+      ...UNSAVED,
+      name: key,
+      kind,
+      icon,
+      builtIn: true,
+      hidden: false,
+    }));
+    await manager.createQueryBuilder().insert().into(CategoryEntity).values(builtIn).orIgnore().execute();
+  });
+}
