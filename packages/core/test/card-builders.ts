@@ -1,3 +1,5 @@
+import { ledgerOf, patchTables, rowsIn } from '../src/ledger/index.ts';
+import { ROW_SCHEMAS } from '../src/rows/index.ts';
 import { anAccount, anEntry } from './builders.ts';
 
 export const aCard = (fields = {}) =>
@@ -17,3 +19,14 @@ export const aPayment = (card, amount, date) =>
 /** The transactions that an edit writes and does not delete. */
 export const liveRows = (changes) =>
   changes.filter(({ kind, row }) => kind === 'transaction' && !row.deleted).map(({ row }) => row);
+
+/** The books once an edit is saved. Every row must pass the schema that the server applies. */
+export function booksAfter(books, changes) {
+  for (const { kind, row } of changes) ROW_SCHEMAS[kind].parse(row);
+  const untouched = rowsIn(books.ledger, {}, ({ id }) => !changes.some(({ row }) => row.id === id));
+  return {
+    ...books,
+    tables: patchTables(books.tables, changes),
+    ledger: ledgerOf([...untouched, ...liveRows(changes)]),
+  };
+}

@@ -91,8 +91,7 @@ export function editPlan(
 
   const past = before.rows.filter(({ date }) => date <= today);
   const from = plan.firstIndex + past.length;
-  if (plan.paidOffOn !== null || (from > plan.count && count === plan.count))
-    return refuse('noInstalmentsLeft');
+  if (plan.paidOffOn !== null || from > plan.count) return refuse('noInstalmentsLeft');
   if (count < from) return refuse('countBelowPast');
   const rest = total - sumOfRows(past);
   if (past.length > 0 && rest <= count - from) return refuse('totalBelowPast');
