@@ -1,29 +1,35 @@
-import { labels, mentions, opensWith } from './lexicon.ts';
+import { closesWith, labels, mentions } from './lexicon.ts';
 import { LETTERS } from './normalise.ts';
 import type { Scan } from './scan.ts';
-import { after, before, blank, cut, spansOf, type Span } from './spans.ts';
-import { hasCapital, wordsOf, type Word } from './words.ts';
+import { before, blank, cut, spansOf, type Span } from './spans.ts';
 
 const PHONE =
-  /(?<![\d+])(?:\+\d(?:[ ()-]{0,2}\d){7,13}|\(?[018](?:[ ().-]{0,2}\d){9,11}|\(?\d{3}\)?[ .-]\d{3}[.-]\d{4}|444 ?\d ?\d ?\d ?\d)(?!\d)/g;
-// Turkish law has every bulk message end in its carrier's number.
-const CARRIER_MARK = /\bb\d{3}\W{0,2}$/g;
+  /(?<![\d+])(?:\+\d(?:[ ()-]{0,2}\d){7,13}|\(?[018](?:[ ().-]{0,2}\d){9,10}|\(?\d{3}\)?[ .-]\d{3}[.-]\d{4}|444 ?\d ?\d ?\d ?\d)(?!\d)/g;
+// Turkish bulk messages end in their carrier's number.
+const CARRIER_MARK = /\bb[0-3]\d\d\W{0,2}$/g;
 const TOKEN = new RegExp(
   `[${LETTERS}\\d]+(?:(?:-|(?<=\\d)(?:[\\s./_,•]| [-•] )(?=\\d))[${LETTERS}\\d]+)*`,
   'g',
 );
-const LETTER = new RegExp(`[${LETTERS}]`);
+const COUNT = /^\d{1,3}(?:-\D{4,}|\D{1,2}|eme|ere)$|^3-?d-?s\D*$/;
+// A word that can be said aloud, with a small number: Tele2, Check24, Card2Card.
+const SYLLABLES = '(?:[^\\daeiouy]{1,3}[aeiouy]{1,2}){1,5}[^\\daeiouy]{0,3}';
+const BRAND = new RegExp(
+  `^(?:[aeiou]?${SYLLABLES}(?:-?\\d\\d?|[24](?:u|${SYLLABLES}))|\\d(?=.{5})${SYLLABLES}|\\D{8,}\\d\\d?|p2p\\D{4,})$`,
+);
+
+const SAYABLE = new RegExp(`^[aeiou]?${SYLLABLES}$`);
 
 const SHORTEST_CODE = 4;
-const LONGEST_CODE = 8;
 
 export const digitsIn = (text: string): number => text.replace(/\D/g, '').length;
 
-function isCodeLike(token: string): boolean {
+export function isCodeLike(token: string): boolean {
   if (digitsIn(token) >= SHORTEST_CODE) return true;
-  // A count with its unit, such as 24h, 3-month or 1st, is no code.
-  if (/^\d{1,3}(?:-\D{3,}|\D{1,3})$|^3-?d-?s/.test(token)) return false;
-  return digitsIn(token) > 0 && LETTER.test(token) && token.length >= SHORTEST_CODE;
+  // Codes are typed on any keyboard, so their letters are Latin.
+  if (/[а-я]/.test(token)) return false;
+  const isMixed = digitsIn(token) > 0 && /[^\d\s.,/_•-]/.test(token);
+  return isMixed && token.length >= SHORTEST_CODE && !COUNT.test(token) && !BRAND.test(token);
 }
 
 /** Whatever could be a code and is no sum, ending, date, time or telephone number. */
@@ -34,39 +40,17 @@ export function findSuspects({ rest }: Scan): Span[] {
   );
 }
 
-function isInName(text: Scan, words: Word[], at: number): boolean {
-  const { shown } = text;
-  const isName = (word: Word) =>
-    !word.known && LETTER.test(cut(text.rest, word)) && (hasCapital(word.shown) || !hasCapital(shown));
-  const [previous, word, next] = [words[at - 1], words[at], words[at + 1]];
-  if (!word) return false;
-  if (previous && isName(previous) && /^ ?[#*/-]? ?$/.test(shown.slice(previous.end, word.start)))
-    return true;
-  if (/\D{4}/.test(word.shown) && /\d\D*$/.test(word.shown) && isName(word)) return true;
-  const opensName = next !== undefined && isName(next) && shown.slice(word.end, next.start) === ' ';
-  return LETTER.test(cut(text.rest, word))
-    ? opensName || labels(before(text.rest, word), 'at', 'toOrFrom')
-    : opensName && labels(before(text.rest, word), 'at', 'toOrFrom');
-}
-
-function isLabelled({ rest }: Scan, suspect: Span): boolean {
-  const lead = before(rest, suspect);
-  return labels(lead, 'reference', 'account') || opensWith(after(rest, suspect), 'endingAfter');
-}
-
-/** In a plain report of a payment, a number may be a shop's, an order's, or too long for a code. */
-export function areAllExplained(text: Scan, suspects: Span[]): boolean {
-  if (suspects.length === 0) return true;
-  const words = wordsOf(text);
-  let at = 0;
-  return suspects.every((suspect) => {
-    while ((words[at]?.end ?? Infinity) <= suspect.start) at++;
-    const token = cut(text.rest, suspect);
-    return (
-      token.split(/\s/).every((part) => digitsIn(part) > LONGEST_CODE) ||
-      mentions(token, 'reference') ||
-      isLabelled(text, suspect) ||
-      isInName(text, words, at)
-    );
+/** Shapes that are innocent in a report, and a code in a text that verifies: 12-04-27, QXZPLM, Birne42. */
+export function holdsDisguisedCode({ shown, skeleton, rest, sums }: Scan): boolean {
+  const shapes = /\b(?:\d\d-\d\d-\d\d|\d{4,12}|[A-Z]{3,}-?[A-Z]+|[A-Za-z][a-z]+[A-Z\d]\w*)\b/g;
+  return spansOf(shapes, shown).some((span) => {
+    const lead = before(skeleton, span);
+    if (sums.some(({ start, end }) => start <= span.start && span.start < end)) return false;
+    if (mentions(cut(rest, span), 'bank', 'card', 'prose')) return false;
+    if (closesWith(lead, 'verifying')) return true;
+    const written = cut(skeleton, span);
+    const isGibberish =
+      /^\D{5,}$/.test(written) && !SAYABLE.test(written) && !closesWith(lead, 'at', 'to', 'from');
+    return sums.length === 0 && (isGibberish || /(?::| is| ist| est| -) ?$/.test(lead));
   });
 }

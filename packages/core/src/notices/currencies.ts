@@ -2,10 +2,12 @@ import { isCurrency, type CurrencyCode } from '../money/index.ts';
 import { skeletonOf } from './normalise.ts';
 
 const SPELLINGS: Record<CurrencyCode, string> = {
+  AED: 'dhs dirhams',
   AMD: '֏ драм',
   AUD: 'a$ au$',
   AZN: '₼',
   BRL: 'r$',
+  BYR: 'byr',
   CAD: 'c$ ca$',
   CHF: 'fr sfr franken',
   EUR: '€ euro euros avro евро',
@@ -16,7 +18,7 @@ const SPELLINGS: Record<CurrencyCode, string> = {
   INR: '₹ rs',
   JPY: '¥ yen',
   KRW: '₩',
-  KZT: '₸ тг тенге tg tenge',
+  KZT: '₸ т тг тенге tg tenge',
   MXN: 'mx$',
   MYR: 'rm',
   NGN: '₦',
@@ -25,7 +27,7 @@ const SPELLINGS: Record<CurrencyCode, string> = {
   PLN: 'zł',
   RUB: '₽ р руб рубль рубля рублей r rur rubley rublei rublej',
   SGD: 's$',
-  THB: '฿',
+  THB: '฿ baht bt',
   TRY: '₺ tl lira tllik tlik',
   UAH: '₴ грн grn',
   USD: '$ us$ dollar dollars dolar долл доллар доллара долларов',

@@ -3,48 +3,58 @@ import { LETTERS } from './normalise.ts';
 import { after, before, cut, spansOf, type Span } from './spans.ts';
 import { isPriced } from './sums.ts';
 
-/** The last digits of a card or an account, with their mask. */
+/** The number of a card or an account, as much of it as the bank shows. */
 export interface Ending extends Span {
   of: 'card' | 'account';
-  digits: string;
+  lastDigits: string;
 }
 
 const MASK = `(?:[*•]{1,16}|(?<![${LETTERS}])x{1,16}|\\.{2,12})`;
-const MASKED = `(?:(?:\\b[a-z]{2})?\\d{1,8}(?:[ -]\\d\\d)?)?(?:${MASK}[ -]?){0,3}(?:[*•x.]{2}[ -]|${MASK})\\d{2,6}`;
-const CANDIDATE = new RegExp(`(?<![\\d*•])(?:${MASKED}|\\d{4})(?!\\d|[.,]\\d\\d?(?![\\d./:]))`, 'g');
+const HIDDEN_GROUPS = '(?:[*•x]{2,4}[ -]){0,3}';
+const MASKED = `(?:\\b[a-z]{2}(?=[\\d*]))?(?:\\d[\\d-]{0,11}|\\d{4} (?=[*x]{4}))?${HIDDEN_GROUPS}(?:[*•x.]{2,12} |${MASK}-?)\\d{1,8}(?:-\\d{2,8})?`;
+const CANDIDATE = new RegExp(
+  `(?<![\\d*•])(?:${MASKED}|(?:\\d\\.?)?\\d{4})(?!\\d|[.,]\\d\\d?(?![\\d./:]))`,
+  'g',
+);
+const DESCRIPTOR = new RegExp(`[${LETTERS}]{2}$`);
 
-function holderNamedBefore(lead: string): Ending['of'] | null {
+function holderNamed(lead: string, tail: string, masked: boolean): Ending['of'] | null {
   const label = lead.replace(/ ?[•*] ?$|\.$/, '');
   if (labels(label, 'card')) return 'card';
-  return labels(label, 'account') ? 'account' : null;
+  if (labels(label, 'account')) return 'account';
+
+  const wordsAhead = opensWith(tail, 'endingAfter') ? 6 : masked ? 1 : 0;
+  const ahead = tail.split(' ', wordsAhead + 1).join(' ');
+  if (mentions(ahead, 'card')) return 'card';
+  if (mentions(ahead, 'account')) return 'account';
+
+  const bracketed = /\(-?$/.test(lead) && tail.startsWith(')') && mentions(lead, 'card', 'account');
+  if (!bracketed && !closesWith(lead, 'endsIn')) return null;
+  return mentions(lead, 'account') && !mentions(lead, 'card') ? 'account' : 'card';
 }
 
-function holderOf(skeleton: string, span: Span, masked: boolean): Ending['of'] | null {
-  const lead = before(skeleton, span);
-  const rest = after(skeleton, span);
-  const named = holderNamedBefore(lead);
-  if (named) return named;
-  if (masked || opensWith(rest, 'endingAfter')) {
-    const nextWords = rest.split(' ', masked && !opensWith(rest, 'endingAfter') ? 2 : 7).join(' ');
-    if (mentions(nextWords, 'card')) return 'card';
-    if (mentions(nextWords, 'account')) return 'account';
-  }
-  if (closesWith(lead, 'endsIn'))
-    return mentions(lead, 'account') && !mentions(lead, 'card') ? 'account' : 'card';
-  // A star straight after a word belongs to a merchant's descriptor, as in "SHOP*4821".
-  return masked && /(?:^|[\s(:,.;[])$/.test(lead) && /\D\d{4}$/.test(cut(skeleton, span)) ? 'card' : null;
+function holderByShape(lead: string, written: string): Ending['of'] | null {
+  // One x may be a letter of a code.
+  if (/^[^x*•.]*x[^x*•.]*$/.test(written)) return null;
+  // One star may be a shop's ("SHOP*4821") or a bullet before a code.
+  if (/^\D\d/.test(written) && (DESCRIPTOR.test(lead) || /\d{5}/.test(written))) return null;
+  return /^[\d ]{0,8}[-*•x. ]+\d{4}$/.test(written) ? 'card' : 'account';
 }
 
 /** Digits are an ending only if they are masked, or the words around them say so. */
 export function findEndings(shown: string, skeleton: string): Ending[] {
   return spansOf(CANDIDATE, skeleton).flatMap((span) => {
     const written = cut(skeleton, span);
-    const digits = written.replace(/^.*\D/, '');
-    const masked = digits !== written;
-    // Stars on both sides are emphasis.
-    if (masked && skeleton[span.end] === '*') return [];
-    if (isPriced(shown, skeleton, { start: span.end - digits.length, end: span.end })) return [];
-    const of = holderOf(skeleton, span, masked);
-    return of ? [{ ...span, of, digits }] : [];
+    const lastDigits = written.replace(/^.*\D/, '');
+    const masked = /[*•x]|\.\./.test(written);
+    const emphasised = written.startsWith('*') && skeleton[span.end] === '*';
+    const isSum = !masked && isPriced(shown, skeleton, span);
+    if (emphasised || isSum) return [];
+    const lead = before(skeleton, span);
+    // American Express ends its cards in five digits.
+    if (/^\d{5}$/.test(written) && !closesWith(lead, 'endsIn')) return [];
+    const of =
+      holderNamed(lead, after(skeleton, span), masked) ?? (masked ? holderByShape(lead, written) : null);
+    return of ? [{ ...span, of, lastDigits }] : [];
   });
 }

@@ -1,8 +1,11 @@
-import { areAllExplained, findSuspects } from './codes.ts';
+import { findSuspects, holdsDisguisedCode } from './codes.ts';
+import { areAllExcused } from './excuses.ts';
 import { find, mentions } from './lexicon.ts';
 import { tidy } from './normalise.ts';
 import { scan, type Scan } from './scan.ts';
-import { blank } from './spans.ts';
+import { blank, spansOf } from './spans.ts';
+import { statesBalance } from './total.ts';
+import { CASE_ENDING } from './words.ts';
 
 export interface Notice {
   title: string;
@@ -22,19 +25,22 @@ export interface ClearedNotice {
 
 const LONGEST_TEXT = 4000;
 
-function namesSecret(skeleton: string): boolean {
-  return mentions(blank(skeleton, find(skeleton, 'lookAlike')), 'secret', 'secrecy');
+// In "Ak'tan" the last three letters mean "from".
+const NAME_ENDING = new RegExp(`(?<=[a-z.])${CASE_ENDING}`, 'g');
+
+function withoutLookAlikes(skeleton: string): string {
+  return blank(blank(skeleton, find(skeleton, 'lookAlike')), spansOf(NAME_ENDING, skeleton));
 }
 
 function holdsCode(fields: Scan[], whole: string): boolean {
-  const asksToType = mentions(whole, 'entering');
   const verifies = mentions(whole, 'verifying');
-  // What is to be typed may be all letters, or pass for a date or a card's ending.
-  if (asksToType && verifies) return true;
-  const isPlainReport = !asksToType && !verifies && fields.some(({ sums }) => sums.length > 0);
+  if (verifies && fields.some(holdsDisguisedCode)) return true;
+
+  const isPlainReport = !verifies && fields.some(({ sums }) => sums.length > 0);
+  const hasBalance = statesBalance(...fields);
   return fields.some((field) => {
     const suspects = findSuspects(field);
-    return isPlainReport ? !areAllExplained(field, suspects) : suspects.length > 0;
+    return suspects.length > 0 && !(isPlainReport && areAllExcused(field, suspects, hasBalance));
   });
 }
 
@@ -46,6 +52,7 @@ export function filterNotice({ title, text, others = [] }: Notice): ClearedNotic
 
   const notice = { title: scan(tidy(title)), body: scan(tidy(text)) };
   const fields = [notice.title, notice.body, ...extras.map((extra) => scan(tidy(extra)))];
-  const whole = fields.map(({ skeleton }) => skeleton).join('\n');
-  return namesSecret(whole) || holdsCode(fields, whole) ? null : (notice as ClearedNotice);
+  const whole = fields.map(({ skeleton }) => withoutLookAlikes(skeleton)).join('\n');
+  const isSecret = mentions(whole, 'secret', 'secrecy', 'entering') || holdsCode(fields, whole);
+  return isSecret ? null : (notice as ClearedNotice);
 }

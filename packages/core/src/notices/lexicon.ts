@@ -4,34 +4,45 @@ import { de } from './vocabulary/de.ts';
 import { en } from './vocabulary/en.ts';
 import { fr } from './vocabulary/fr.ts';
 import { ru } from './vocabulary/ru.ts';
-import type { Topic } from './vocabulary/topics.ts';
+import { INCLUDED, type Topic } from './vocabulary/topics.ts';
 import { tr } from './vocabulary/tr.ts';
 import { transliterate } from './vocabulary/transliterate.ts';
 
-// A pattern is compiled on first use, so that importing this folder costs the app's start nothing.
-const compiled = new Map<string, RegExp>();
+const LONGEST_LABEL = 40;
+const GAP = ' ~ ';
+const WORD_START = `(?<![${LETTERS}])`;
+const WORD_END = `(?![${LETTERS}])`;
 
-function sourceOf(topic: Topic): string {
-  const phrases = [en[topic], de[topic], fr[topic], tr[topic], ru[topic], transliterate(ru[topic] ?? '')]
-    .flatMap((list = '') => list.split(','))
-    .map((phrase) => skeletonOf(phrase.trim()))
-    .filter(Boolean)
-    // The first alternative to match wins, so a phrase must come before its first word.
-    .sort((a, b) => b.split(' ').length - a.split(' ').length);
+function phrasesOf(topic: Topic): string[] {
+  return [topic, ...(INCLUDED[topic] ?? [])]
+    .flatMap((part) => [en[part], de[part], fr[part], tr[part], ru[part], transliterate(ru[part] ?? '')])
+    .flatMap((list = '') => skeletonOf(list).split(/,\s+/))
+    .filter(Boolean);
+}
+
+function compile(phrases: string[]): RegExp {
   const source = [...new Set(phrases)]
+    // The first alternative to match wins, so a phrase must come before its first word.
+    .sort((a, b) => b.split(' ').length - a.split(' ').length)
     .join('|')
     .replaceAll('(', '(?:')
     .replaceAll('.', '\\.')
-    .replaceAll(' ~ ', `(?![${LETTERS}])(?:[^.!?\\n]|\\.\\S|(?<=\\d)\\.){1,80}?(?<![${LETTERS}])`)
+    .replaceAll(GAP, `${WORD_END}(?:[^.!?\\n]|\\.(?!\\s)){1,80}?${WORD_START}`)
     .replaceAll(' ', '[\\s-]')
     .replaceAll('*', `[${LETTERS}]{0,24}`)
     .replaceAll('#', '(?<![\\d.,])\\d{1,3}(?!\\d)');
-  return `(?<![${LETTERS}])(?:${source})(?![${LETTERS}])`;
+  return new RegExp(`${WORD_START}(?=[${LETTERS}\\d])(?:${source})${WORD_END}`, 'g');
 }
 
-function patternOf(topic: Topic, prefix = '', suffix = ''): RegExp {
-  const key = prefix + topic + suffix;
-  const pattern = compiled.get(key) ?? new RegExp(prefix + sourceOf(topic) + suffix, 'g');
+// A pattern is compiled on first use, so that importing this folder costs the app's start nothing.
+const compiled = new Map<Topic | Topic[], RegExp>();
+
+function patternOf(key: Topic | Topic[]): RegExp {
+  const pattern =
+    compiled.get(key) ??
+    compile(
+      Array.isArray(key) ? key.flatMap(phrasesOf).filter((phrase) => !phrase.includes(GAP)) : phrasesOf(key),
+    );
   compiled.set(key, pattern);
   return pattern;
 }
@@ -39,15 +50,23 @@ function patternOf(topic: Topic, prefix = '', suffix = ''): RegExp {
 /** Where a skeleton speaks of a topic, in any of the five languages. */
 export const find = (skeleton: string, topic: Topic): Span[] => spansOf(patternOf(topic), skeleton);
 
+/** The same for a constant list of topics, without the phrases that reach over other words. */
+export const findWords = (skeleton: string, topics: Topic[]): Span[] => spansOf(patternOf(topics), skeleton);
+
 export const mentions = (skeleton: string, ...topics: Topic[]): boolean =>
   topics.some((topic) => skeleton.search(patternOf(topic)) >= 0);
 
-export const opensWith = (skeleton: string, ...topics: Topic[]): boolean =>
-  topics.some((topic) => skeleton.search(patternOf(topic, "^[ '/]?")) >= 0);
+export function opensWith(skeleton: string, ...topics: Topic[]): boolean {
+  const opening = skeleton.replace(/^[ '/]/, '').slice(0, LONGEST_LABEL);
+  return topics.some((topic) => opening.search(patternOf(topic)) === 0);
+}
 
 /** Allows for the punctuation that follows a label, as in "Ref.: #". */
-export const closesWith = (skeleton: string, ...topics: Topic[]): boolean =>
-  topics.some((topic) => skeleton.search(patternOf(topic, '', '[\\s:=#("«\\[-]{0,4}$')) >= 0);
+export function closesWith(skeleton: string, ...topics: Topic[]): boolean {
+  const close = skeleton.slice(-LONGEST_LABEL);
+  const labelEnd = close.search(/[\s:=#_+("«[-]{0,4}$/);
+  return topics.some((topic) => find(close, topic).some(({ end }) => end >= labelEnd));
+}
 
 /** Whether a skeleton closes with a label for the digits after it, as "card" or "invoice no." do. */
 export function labels(skeleton: string, ...topics: Topic[]): boolean {

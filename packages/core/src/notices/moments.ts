@@ -1,5 +1,5 @@
-import { find } from './lexicon.ts';
-import { after, before, spansOf, type Span } from './spans.ts';
+import { closesWith, find } from './lexicon.ts';
+import { after, before, cut, spansOf, type Span } from './spans.ts';
 
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
 const MONTH = '(?:0?[1-9]|1[0-2])';
@@ -11,6 +11,8 @@ const NUMERIC = new RegExp(
   `(?<!\\d|\\d[.-](?!\\d\\d:))(?:${['\\.', '/', '-'].map(dateWith).join('|')}|${TIME}|${DAY}/${DAY}|${MONTH}[/.]20[0-4]\\d)(?!\\d)`,
   'g',
 );
+
+const SHORT_DATE = /(?<!\d[ .]?)(?:[0-2]\d|3[01])\.(?:0[1-9]|1[0-2])(?![ .]?\d)/g;
 
 function datesAroundMonths(skeleton: string): Span[] {
   return find(skeleton, 'month').flatMap((month) => {
@@ -26,3 +28,9 @@ function datesAroundMonths(skeleton: string): Span[] {
 /** Dates and times that could be real ones: 91-44-07 is none. */
 export const findMoments = (skeleton: string): Span[] =>
   [...spansOf(NUMERIC, skeleton), ...datesAroundMonths(skeleton)].sort((a, b) => a.start - b.start);
+
+export const findShortDates = (skeleton: string): Span[] => spansOf(SHORT_DATE, skeleton);
+
+export const isShortDate = (skeleton: string, figure: Span): boolean =>
+  findShortDates(cut(skeleton, figure))[0]?.start === 0 &&
+  !closesWith(before(skeleton, figure), 'amount', 'balance', 'expense', 'income');

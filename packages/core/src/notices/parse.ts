@@ -1,13 +1,14 @@
 import type { CurrencyCode, Decimal } from '../money/index.ts';
 import { FEWEST_INSTALMENTS, MOST_INSTALMENTS } from '../rows/index.ts';
 import type { ClearedNotice } from './filter.ts';
+import { hasHappened } from './happened.ts';
 import { kindOf, type PaymentKind } from './kind.ts';
 import { find, mentions } from './lexicon.ts';
-import { findParty, merchantOf, type Party } from './merchant.ts';
-import { EVIDENCE } from './names.ts';
-import type { Scan } from './scan.ts';
-import { blank, cut } from './spans.ts';
-import { amountOf, findTotal } from './total.ts';
+import { merchantOf } from './merchant.ts';
+import { findParty } from './party.ts';
+import { cut } from './spans.ts';
+import { amountOf, findTotal, statesBalance } from './total.ts';
+import { wordingOf, type Wording } from './wording.ts';
 
 export interface Payment {
   kind: PaymentKind;
@@ -19,54 +20,39 @@ export interface Payment {
   instalments: number | null;
 }
 
-function instalmentsIn(skeleton: string): number | null {
+const TIMESTAMP = /\d\d:\d\d:\d\d|\d\d[./-]\d{2,4},? \d\d:\d\d/;
+
+function instalmentsIn({ whole, opening }: Wording): number | null {
+  // An offer to split the purchase may follow it.
+  const skeleton = mentions(whole, 'advert') ? opening : whole;
   const counts = find(skeleton, 'instalments').map((span) => Number(/\d+/.exec(cut(skeleton, span))));
   return counts.find((count) => count >= FEWEST_INSTALMENTS && count <= MOST_INSTALMENTS) ?? null;
 }
 
-/** A text's wording without the other party's name, so that a shop called Tomorrow announces nothing. */
-function wordingOf(text: Scan, party: Party | undefined): string {
-  return party?.text === text && party.name.evidence > EVIDENCE.none
-    ? blank(text.rest, [party.name])
-    : text.rest;
-}
-
 /** The payment that a notification reports as made, if it does. */
-export function parseNotice(notice: ClearedNotice): Payment | null {
-  const { title, body } = notice;
-  const total = findTotal([title, body]);
+export function parseNotice({ title, body }: ClearedNotice): Payment | null {
+  const total = findTotal(title, body);
   const amount = total && amountOf(total.sum);
   if (!total || !amount) return null;
 
-  const sumEnd = total.text === body ? total.sum.end : 0;
-  const footer = find(body.rest, 'footer').find(({ start }) => start >= sumEnd)?.start ?? body.rest.length;
-  const party = findParty(notice, footer);
-  const heading = wordingOf(title, party);
-  const report = wordingOf(body, party).slice(0, footer);
-  const whole = `${heading}\n${report}`;
-  // Banks append offers and due dates to real payments, so those count only up to the sum's own sentence.
-  const [restOfSentence = ''] = report.slice(sumEnd).split(/[.!?]\s/, 1);
-  const opening = `${heading}\n${report.slice(0, sumEnd)}${restOfSentence}`;
-  if (mentions(whole, 'declined', 'request') || mentions(opening, 'notNow', 'advert')) return null;
+  const party = findParty(title, body);
+  const wording = wordingOf(title, body, total.text === body ? total.sum.end : 0, party);
+  const instalments = instalmentsIn(wording);
+  const endings = [...body.endings, ...title.endings];
+  const isLedgerLine =
+    endings.length > 0 || total.sum.sign !== null || statesBalance(title, body) || TIMESTAMP.test(body.shown);
+  if (!hasHappened(wording, { party, isLedgerLine, isInInstalments: instalments !== null })) return null;
 
-  const card = [...body.endings, ...title.endings].find(
-    ({ of, digits }) => of === 'card' && digits.length >= 4,
-  );
-  const { sign, currency } = total.sum;
-  const stated = kindOf(opening, sign);
-  if (!stated && !mentions(opening, 'movement') && mentions(whole, 'notNow', 'advert')) return null;
-  const looksLikePurchase =
-    currency && party && (party.name.evidence === EVIDENCE.certain || card || mentions(whole, 'card'));
-  const kind =
-    stated ?? kindOf(whole, sign) ?? (mentions(whole, 'movement') || looksLikePurchase ? 'expense' : null);
+  const card = endings.find(({ of, lastDigits }) => of === 'card' && lastDigits.length >= 4);
+  const kind = kindOf(wording, total.sum, party, isLedgerLine);
   if (!kind) return null;
 
   return {
     kind,
     amount,
-    currency,
+    currency: total.sum.currency,
     merchant: party ? merchantOf(party) : null,
-    cardLast4: card?.digits.slice(-4) ?? null,
-    instalments: kind === 'expense' ? instalmentsIn(whole) : null,
+    cardLast4: card?.lastDigits.slice(-4) ?? null,
+    instalments: kind === 'expense' ? instalments : null,
   };
 }

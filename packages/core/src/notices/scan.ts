@@ -1,8 +1,10 @@
 import { findEndings, type Ending } from './endings.ts';
-import { findMoments } from './moments.ts';
+import { findMoments, findShortDates, isShortDate } from './moments.ts';
 import { skeletonOf } from './normalise.ts';
+import { roleOf, type Role } from './roles.ts';
 import { blank } from './spans.ts';
 import { findSums, type Sum } from './sums.ts';
+import { wordsOf, type Word } from './words.ts';
 
 /** A text with its figures explained. Its three strings share their positions. */
 export interface Scan {
@@ -11,7 +13,8 @@ export interface Scan {
   /** The skeleton with dates, times, endings and sums blanked. */
   rest: string;
   endings: Ending[];
-  sums: Sum[];
+  words: Word[];
+  sums: (Sum & { role: Role })[];
 }
 
 /** Takes a tidied text. */
@@ -20,6 +23,10 @@ export function scan(shown: string): Scan {
   const undated = blank(skeleton, findMoments(skeleton));
   const endings = findEndings(shown, undated);
   const unnumbered = blank(undated, endings);
-  const sums = findSums(shown, unnumbered);
-  return { shown, skeleton, rest: blank(unnumbered, sums), endings, sums };
+  // 25.02 is a sum only beside a currency or a word that says so.
+  const found = findSums(shown, unnumbered).filter((sum) => sum.currency || !isShortDate(unnumbered, sum));
+  const unpriced = blank(unnumbered, found);
+  const rest = blank(unpriced, findShortDates(unpriced));
+  const sums = found.map((sum, at) => ({ ...sum, role: roleOf(rest, sum, found[at - 1], found[at + 1]) }));
+  return { shown, skeleton, rest, endings, sums, words: wordsOf(shown, rest) };
 }

@@ -7,11 +7,13 @@ export interface Span {
 /** Stands in for what has been read already. Tidying removes it, so no notification can bring its own. */
 export const BLANK = '\u2588';
 
+/** Takes a global pattern that can't match nothing. `matchAll` would copy it on every call. */
 export function spansOf(pattern: RegExp, text: string): Span[] {
-  return [...text.matchAll(pattern)].map(({ index, 0: found }) => ({
-    start: index,
-    end: index + found.length,
-  }));
+  const spans: Span[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    spans.push({ start: match.index, end: pattern.lastIndex });
+  }
+  return spans;
 }
 
 export const cut = (text: string, { start, end }: Span): string => text.slice(start, end);
@@ -26,7 +28,7 @@ export function blank(text: string, spans: readonly Span[]): string {
 }
 
 // Rules look no further than this around a span, which keeps their time linear in the text.
-const REACH = 60;
+const REACH = 90;
 
 export const before = (text: string, { start }: Span): string =>
   text.slice(Math.max(0, start - REACH), start);

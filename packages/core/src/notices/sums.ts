@@ -1,7 +1,8 @@
 import type { CurrencyCode } from '../money/index.ts';
 import { currencyOf } from './currencies.ts';
+import { closesWith } from './lexicon.ts';
 import { LETTERS } from './normalise.ts';
-import { after, before, cut, spansOf, type Span } from './spans.ts';
+import { after, before, blank, cut, spansOf, type Span } from './spans.ts';
 
 /** A sum of money in a text. Its span takes in its sign and currency. */
 export interface Sum extends Span {
@@ -15,6 +16,7 @@ const FIGURE =
 const UNIT = `(?:(?<![${LETTERS}])(?:us|[acrs]|au|ca|hk|mx|nz))?\\$|[£¥֏฿₠-⃀]|(?<![${LETTERS}])[${LETTERS}]{1,8}(?![${LETTERS}])`;
 const UNIT_BEFORE = new RegExp(`(${UNIT})([.:]? ?[-+]? ?)$`);
 const UNIT_AFTER = new RegExp(`^((?:[.,]--?|\\.)? ?)(${UNIT})`);
+const BRAND = new RegExp(`(?<![${LETTERS}])[${LETTERS}]{1,24}\\d{1,3}(?![.,]?\\d)`, 'g');
 const DECIMALS = /[.,]\d\d?$/;
 
 // A code that stands beside a sum's figure would otherwise be read as that figure, or as its thousands.
@@ -37,7 +39,7 @@ function withUnitAfter(shown: string, skeleton: string, span: Span): Sum | null 
   if (gap === '' && unit === '€' && /^\d\d(?!\d)/.test(rest)) {
     return { ...sum, currency, end: sum.end + 2, figure: `${figure},${rest.slice(0, 2)}` };
   }
-  const unitIsShared = /^ ?[-+]?\d/.test(rest);
+  const unitIsShared = /^ ?[-+]?\d/.test(rest) && (gap !== '' || rest[0] !== ' ');
   return unitIsShared || FIGURE_BEFORE.test(before(skeleton, span)) ? null : { ...sum, currency };
 }
 
@@ -57,20 +59,29 @@ function withUnitBefore(shown: string, skeleton: string, span: Span, from: numbe
 function withoutUnit(skeleton: string, span: Span): Sum | null {
   const figure = cut(skeleton, span);
   const alone = !/\d[.,-]$/.test(before(skeleton, span)) && !/^(?:[.,-]\d| ?%)/.test(after(skeleton, span));
-  return alone && DECIMALS.test(figure) ? { ...span, figure, currency: null, sign: null } : null;
+  const isLabelled =
+    closesWith(before(skeleton, span), 'amount') && !FIGURE_AFTER.test(after(skeleton, span));
+  return alone && (DECIMALS.test(figure) || isLabelled)
+    ? { ...span, figure, currency: null, sign: null }
+    : null;
 }
 
 function signed(skeleton: string, sum: Sum): Sum {
   // A dash with a space after it is punctuation, unless it opens the line.
   const [lead = ''] = /\+ ?$|(?<![^\s:(])-$|(?<![^\n])- $/.exec(before(skeleton, sum)) ?? [];
-  const sign = /^\D*?([-+])/.exec(lead + cut(skeleton, sum))?.[1];
+  const [, sign] =
+    /^\D*?([-+])/.exec(lead + cut(skeleton, sum)) ?? /^([-+])(?!\S)/.exec(after(skeleton, sum)) ?? [];
   return { ...sum, start: sum.start - lead.length, sign: sign === '+' || sign === '-' ? sign : null };
 }
 
-/** Every figure that has a currency or decimals. */
+/** Every figure that has a currency, decimals or a label. */
 export function findSums(shown: string, skeleton: string): Sum[] {
   const sums: Sum[] = [];
-  for (const span of spansOf(FIGURE, skeleton)) {
+  // The digits that end a name, as in "Check24 250 €", are not the thousands of the sum after it.
+  const brands = spansOf(BRAND, skeleton).filter(
+    (span) => /^.\d/.test(cut(shown, span)) || !currencyOf(cut(shown, span).replace(/\d/g, ''), false),
+  );
+  for (const span of spansOf(FIGURE, blank(skeleton, brands))) {
     if (IMPLAUSIBLE.test(cut(skeleton, span))) continue;
     const sum =
       withUnitBefore(shown, skeleton, span, sums.at(-1)?.end ?? 0) ??

@@ -1,7 +1,7 @@
-import { find } from './lexicon.ts';
+import { currencyOf } from './currencies.ts';
+import { findWords } from './lexicon.ts';
 import { LETTERS } from './normalise.ts';
-import type { Scan } from './scan.ts';
-import { blank, cut, spansOf, type Span } from './spans.ts';
+import { blank, BLANK, cut, spansOf, type Span } from './spans.ts';
 import type { Topic } from './vocabulary/topics.ts';
 
 export interface Word extends Span {
@@ -12,24 +12,36 @@ export interface Word extends Span {
 
 // prettier-ignore
 const BANK_TALK: Topic[] = [
-  'card', 'account', 'number', 'endsIn', 'endingAfter', 'phone', 'balance', 'extra', 'each', 'instalments',
+  'card', 'account', 'number', 'endsIn', 'endingAfter', 'phone', 'balance', 'extra', 'term', 'balanceAfter', 'done', 'instalments',
   'refund', 'cancelled', 'income', 'expense', 'movement', 'noParty', 'declined', 'at', 'toOrFrom',
   'afterName', 'joiner', 'prose',
 ];
 
 const PART = `[${LETTERS}\\d]+`;
-const WORD = new RegExp(`${PART}(?:(?:[-.*/&_+@]|'(?!(?:n?[dt][ae](?:n|ki)?|[yn]?[ae])\\b))${PART})*`, 'g');
-const INITIALS = /^.(?:\..)+$/;
+/** Turkish says "at", "from" and "to" with these, after a name and an apostrophe. */
+export const CASE_ENDING = "'(?:n?[dt][ae](?:n|ki)?|[yn]?[ae])\\b";
+const WORD = new RegExp(`${CASE_ENDING}|${PART}(?:(?!${CASE_ENDING})[-.*/&_+@']${PART})*`, 'g');
+const INITIALS = /^[A-ZА-ЯÇÖŞÜİ]\./;
 const UNREAD = new RegExp(`[${LETTERS}\\d]`);
 
 /** The words outside a text's figures. "AMZN.com/bill" is one, and a Turkish case ending is its own. */
-export function wordsOf({ shown, rest }: Scan): Word[] {
-  const unknown = BANK_TALK.reduce((text, topic) => blank(text, find(rest, topic)), rest);
-  return spansOf(WORD, rest).map((span) => ({
-    ...span,
-    shown: cut(shown, span),
-    known: !UNREAD.test(cut(unknown, span)) && !INITIALS.test(cut(rest, span)),
-  }));
+export function wordsOf(shown: string, rest: string): Word[] {
+  const unknown = blank(rest, findWords(rest, BANK_TALK));
+  const isKnown = (span: Span): boolean => {
+    const word = cut(shown, span);
+    // Without its dots, German "über" is a taxi.
+    if (INITIALS.test(shown.slice(span.start, span.start + 2)) || /^uber$/i.test(word)) return false;
+    return (
+      word.startsWith("'") ||
+      !UNREAD.test(cut(unknown, span)) ||
+      (word.length === 3 && currencyOf(word.toLowerCase(), false) !== null)
+    );
+  };
+  // Banks leave out the space after a full stop: "SHOP 45.Balance".
+  const parted = rest.replace(/\.(?=\D{5})/g, (stop, at: number) =>
+    unknown[at + 1] === BLANK && unknown[at + 5] === BLANK ? ';' : stop,
+  );
+  return spansOf(WORD, parted).map((span) => ({ ...span, shown: cut(shown, span), known: isKnown(span) }));
 }
 
 export const hasCapital = (text: string): boolean => text !== text.toLowerCase();

@@ -12,7 +12,7 @@ export interface Vocabulary {
   lookAlike: string;
   /** Asks to keep something private. Drops a text by itself. */
   secrecy: string;
-  /** Asks to type something in. */
+  /** Asks to type something in. Drops a text by itself. */
   entering: string;
   /** What codes are for and how long they last. */
   verifying: string;
@@ -37,12 +37,16 @@ export interface Vocabulary {
   amount: string;
   /** Before a sum that did not move. */
   balance: string;
-  /** After a sum that did not move, or is one instalment. */
+  /** Would match `balance`, and is none. */
+  notBalance: string;
+  /** After a sum that did not move. */
   balanceAfter: string;
   /** Before a sum that is the payment only when there is no other. */
   extra: string;
-  /** Before one instalment's sum. */
-  each: string;
+  /** Before one instalment's sum, or an offer's bound. */
+  term: string;
+  /** After either. */
+  termAfter: string;
   /** A number of instalments. */
   instalments: string;
 
@@ -53,24 +57,42 @@ export interface Vocabulary {
   toReader: string;
   /** Money left the reader, though a word in the phrase suggests income. */
   fromReader: string;
+  /** Verbs of income, in the past. */
+  received: string;
   income: string;
+  /** Verbs of spending, in the past. */
+  spent: string;
   expense: string;
+  /** Verbs of moving money either way, in the past. */
+  moved: string;
   /** Money moved, but this does not say which way. */
   movement: string;
+  /** Taking out cash. */
+  cash: string;
   /** A movement without another party. */
   noParty: string;
 
-  /** Opens the closing advice on what to do about fraud. */
+  /** Says that something has taken place. */
+  done: string;
+  /** Opens the closing remarks, such as what to do about fraud. */
   footer: string;
   declined: string;
   /** Waits for the reader to approve or pay. */
   request: string;
   /** Has yet to happen, or sums up what has. */
   notNow: string;
+  /** Speaks of plans and bills, unless the text says that one was carried out. */
+  scheduled: string;
+  /** A stretch of time that spending is summed over. */
+  period: string;
   advert: string;
 
   /** Before a name, and hardly ever before anything else. */
   at: string;
+  /** Before a payee, in languages where the word tells. */
+  to?: string;
+  /** Before a payer, likewise. */
+  from?: string;
   /** Before a name, among other things. */
   toOrFrom?: string;
   /** After a name. */
@@ -86,3 +108,13 @@ export interface Vocabulary {
 }
 
 export type Topic = keyof Vocabulary;
+
+/** Topics that take in the phrases of others. */
+export const INCLUDED: Partial<Record<Topic, Topic[]>> = {
+  income: ['received'],
+  expense: ['spent'],
+  done: ['received', 'spent', 'moved'],
+  movement: ['moved'],
+  noParty: ['cash'],
+  toOrFrom: ['to', 'from'],
+};

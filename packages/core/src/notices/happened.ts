@@ -1,0 +1,38 @@
+import { mentions } from './lexicon.ts';
+import type { Party } from './party.ts';
+import type { Wording } from './wording.ts';
+
+export interface Evidence {
+  party: Party | undefined;
+  /** The text shows a card or account, a balance, a sign or a timestamp, as a ledger's line does. */
+  isLedgerLine: boolean;
+  isInInstalments: boolean;
+}
+
+function isRuledOut(
+  { whole, opening }: Wording,
+  { party, isLedgerLine, isInInstalments }: Evidence,
+): boolean {
+  if (mentions(whole, 'declined', 'request') || mentions(opening, 'advert')) return true;
+  const isNamed = party !== undefined && party.introduced !== 'not';
+  // Instalments lie ahead, but their purchase has been made.
+  if (isInInstalments && isNamed) return false;
+  if (mentions(opening, 'notNow')) return true;
+  if (mentions(opening, 'scheduled') && !(mentions(opening, 'done') && (isNamed || isLedgerLine)))
+    return true;
+  const sumsUp = mentions(opening, 'period', 'month') && !mentions(opening, 'noParty');
+  return sumsUp && party?.introduced !== 'surely' && !isLedgerLine && !mentions(opening, 'movement');
+}
+
+/** Whether money has moved. No list of adverts is complete, so a text must also read like a report. */
+export function hasHappened(wording: Wording, evidence: Evidence): boolean {
+  if (isRuledOut(wording, evidence)) return false;
+  const { whole, opening, strangeWords } = wording;
+  const introduced = evidence.party?.introduced ?? 'not';
+  if (mentions(opening, 'done', 'toReader'))
+    return evidence.isLedgerLine || strangeWords <= (introduced === 'not' ? 3 : 6);
+  if (evidence.isLedgerLine) return true;
+  return introduced === 'surely'
+    ? strangeWords <= 2
+    : strangeWords <= 1 && !mentions(whole, 'notNow', 'scheduled');
+}
