@@ -1,6 +1,13 @@
 import { PULL_PAGE_ROWS } from '@cardfold/core/protocol';
-import { KINDS, type Id, type Kind, type RowRef } from '@cardfold/core/rows';
-import { isBuiltInCategory, stampBase, type Notice, type Pointer, type Stamp } from '@cardfold/core/sync';
+import type { Id, RowRef } from '@cardfold/core/rows';
+import {
+  isBuiltInCategory,
+  refsToStamp,
+  stampBase,
+  type Notice,
+  type Pointer,
+  type Stamp,
+} from '@cardfold/core/sync';
 import type { EntityManager } from 'typeorm';
 
 export type Heads = Map<Id, Stamp>;
@@ -55,26 +62,16 @@ export class FeedStore {
   /** Moves each row's pointer to the end of its user's feed. The users must be locked. */
   async stamp(notices: Notice[], heads: Heads, now: number): Promise<void> {
     for (const [userId, head] of heads) {
-      const { kinds, ids } = inFeedOrder(notices.filter((notice) => notice.userId === userId));
-      if (ids.length === 0) continue;
+      const refs = refsToStamp(notices, userId);
+      if (refs.length === 0) continue;
       await this.manager.query(
         `WITH moved AS (UPDATE users SET head = $2::bigint + cardinality($4::uuid[]) WHERE id = $1 RETURNING id)
          INSERT INTO feed ("userId", kind, id, stamp)
          SELECT moved.id, ref.kind, ref.id, $2 + ref.n
          FROM moved, unnest($3::text[], $4) WITH ORDINALITY AS ref (kind, id, n)
          ON CONFLICT (id, kind, "userId") DO UPDATE SET stamp = excluded.stamp`,
-        [userId, stampBase(head, now), kinds, ids],
+        [userId, stampBase(head, now), refs.map(({ kind }) => kind), refs.map(({ id }) => id)],
       );
     }
   }
-}
-
-/** Each row once, after the rows that it refers to. */
-function inFeedOrder(refs: RowRef[]): { kinds: Kind[]; ids: Id[] } {
-  const idsByKind = new Map(KINDS.map((kind) => [kind, new Set<Id>()]));
-  for (const { kind, id } of refs) idsByKind.get(kind)?.add(id);
-  return {
-    kinds: [...idsByKind].flatMap(([kind, ids]) => Array<Kind>(ids.size).fill(kind)),
-    ids: [...idsByKind.values()].flatMap((ids) => [...ids]),
-  };
 }

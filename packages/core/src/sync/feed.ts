@@ -1,5 +1,5 @@
 import { PULL_PAGE_ROWS, type PullAnswer } from '../protocol/index.ts';
-import type { Id, RowRef } from '../rows/index.ts';
+import { KINDS, type Id, type RowRef } from '../rows/index.ts';
 import { isBuiltInCategory } from './references.ts';
 import { Visibility } from './visibility.ts';
 import type { World } from './world.ts';
@@ -18,6 +18,13 @@ export interface Notice extends RowRef {
 
 /** A write stamps its n-th row with this plus n, so stamps rise even when the clock steps back. */
 export const stampBase = (head: Stamp, now: number): Stamp => Math.max(head, now * 1000);
+
+/** One user's rows among the notices: each once, and after the rows that it refers to. */
+export function refsToStamp(notices: Notice[], userId: Id): RowRef[] {
+  const idsByKind = new Map(KINDS.map((kind) => [kind, new Set<Id>()]));
+  for (const notice of notices) if (notice.userId === userId) idsByKind.get(notice.kind)?.add(notice.id);
+  return [...idsByKind].flatMap(([kind, ids]) => [...ids].map((id) => ({ kind, id })));
+}
 
 const cursorOf = (stamp: Stamp): string =>
   new Date(Math.floor(stamp / 1000)).toISOString().replace('Z', `${String(stamp % 1000).padStart(3, '0')}Z`);
