@@ -1,4 +1,5 @@
 import {
+  changeSchema,
   pullAnswerSchema,
   pullRequestSchema,
   pushAnswerSchema,
@@ -10,8 +11,13 @@ import {
 } from '@cardfold/core/protocol';
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import * as z from 'zod';
 import { UserId } from '../auth/caller.ts';
 import { SyncService } from './sync.service.ts';
+
+// The request's schema leaves the rows unread, but the API's description should show them.
+const { properties } = z.toJSONSchema(z.object({ groups: z.array(z.array(changeSchema)) }), { io: 'input' });
+const describedPush = pushRequestSchema.meta({ properties });
 
 @Controller('sync')
 export class SyncController {
@@ -29,10 +35,7 @@ export class SyncController {
   @Post()
   @HttpCode(200)
   @ApiOkResponse({ standardSchema: pushAnswerSchema })
-  push(
-    @UserId() userId: string,
-    @Body({ schema: pushRequestSchema }) request: PushRequest,
-  ): Promise<PushAnswer> {
+  push(@UserId() userId: string, @Body({ schema: describedPush }) request: PushRequest): Promise<PushAnswer> {
     return this.sync.push(userId, request);
   }
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@cardfold/core/protocol';
 import type { Id } from '@cardfold/core/rows';
 import { newsOf, type Write } from '@cardfold/core/sync';
 import { Injectable } from '@nestjs/common';
@@ -11,7 +10,7 @@ import { Clock } from '../surroundings.ts';
 import { FeedStore } from './feed-store.ts';
 import { WorldLoader } from './world-loader.ts';
 
-const MOST_ATTEMPTS = 8;
+const MOST_LOST_RACES = 3;
 
 export interface Job<Answer> {
   userId: Id;
@@ -34,17 +33,17 @@ export class SyncedRows {
 
   async write<Answer>(job: Job<Answer>): Promise<Answer> {
     const others: Id[] = [];
-    for (let attempt = 1; attempt <= MOST_ATTEMPTS; attempt++) {
+    let lostRaces = 0;
+    for (;;) {
       try {
         const outcome = await this.database.transaction((manager) => this.attempt(manager, job, others));
         if ('answer' in outcome) return outcome.answer;
-        // Locking them now would break the id order, so the write starts again with them.
+        // Locking them now would break the id order, so the write starts again, each time with more users.
         others.push(...outcome.unlocked);
       } catch (error) {
-        if (!isLostRace(error) || attempt === MOST_ATTEMPTS) throw error;
+        if (!isLostRace(error) || ++lostRaces > MOST_LOST_RACES) throw error;
       }
     }
-    throw new ApiError('unavailable');
   }
 
   /** The rule's answer as things stand, with nothing locked or stored. */

@@ -42,7 +42,7 @@ function settlePlans(before: World, draft: World): void {
 
 /**
  * A link may point at what the user can see, or at what the group's stored rows already point at.
- * One whose target no longer exists falls back to the stored link, so that the row itself is kept.
+ * One whose target no longer exists falls back to the live row's link, if any, so that the row itself is kept.
  */
 function settleLinks(before: World, draft: World, userId: Id, group: Change[]): void {
   const storedLinks = ({ kind, row }: Change) => {
@@ -61,7 +61,7 @@ function settleLinks(before: World, draft: World, userId: Id, group: Change[]): 
         if (!new Visibility(before).shows(link, userId)) throw new ApiError('forbidden');
         allowed.add(link.kind + link.id);
       } else if (!draft.get(link.kind, link.id)) {
-        change = relink(change, link, storedId);
+        change = relink(change, link, before.get(ref.kind, ref.id)?.deleted ? null : storedId);
         draft.put(change.kind, change.row);
       }
     }
