@@ -15,16 +15,20 @@ const COUNT = /^\d{1,3}(?:-\D{4,}|\D{1,2}|eme|ere)$|^3-?d-?s\D*$/;
 // A word that can be said aloud, with a small number: Tele2, Check24, Card2Card.
 const SYLLABLES = '(?:[^\\daeiouy]{1,3}[aeiouy]{1,2}){1,5}[^\\daeiouy]{0,3}';
 const BRAND = new RegExp(
-  `^(?:[aeiou]?${SYLLABLES}(?:-?\\d\\d?|[24](?:u|${SYLLABLES}))|\\d(?=.{5})${SYLLABLES}|\\D{8,}\\d\\d?|p2p\\D{4,})$`,
+  `^(?:[aeiou]?${SYLLABLES}(?:-?\\d\\d?|[24](?:u|${SYLLABLES}))|\\d(?=.{5})${SYLLABLES}|\\D{8,}\\d\\d?|a101|p2p\\D{4,})$`,
 );
 
 const SAYABLE = new RegExp(`^[aeiou]?${SYLLABLES}$`);
+
+const VOWELLESS = /(?:^|\s)[b-df-hj-np-tv-xz]{5,}[.!]?(?:\s|$)/;
 
 const SHORTEST_CODE = 4;
 
 export const digitsIn = (text: string): number => text.replace(/\D/g, '').length;
 
 export function isCodeLike(token: string): boolean {
+  // Nobody is asked to type a whole account number.
+  if (/^[a-z\d]{13,}$/.test(token) && digitsIn(token) > 9) return false;
   if (digitsIn(token) >= SHORTEST_CODE) return true;
   // Codes are typed on any keyboard, so their letters are Latin.
   if (/[а-я]/.test(token)) return false;
@@ -43,6 +47,7 @@ export function findSuspects({ rest }: Scan): Span[] {
 /** Shapes that are innocent in a report, and a code in a text that verifies: 12-04-27, QXZPLM, Birne42. */
 export function holdsDisguisedCode({ shown, skeleton, rest, sums }: Scan): boolean {
   const shapes = /\b(?:\d\d-\d\d-\d\d|\d{4,12}|[A-Z]{3,}-?[A-Z]+|[A-Za-z][a-z]+[A-Z\d]\w*)\b/g;
+  if (sums.length === 0 && VOWELLESS.test(skeleton)) return true;
   return spansOf(shapes, shown).some((span) => {
     const lead = before(skeleton, span);
     if (sums.some(({ start, end }) => start <= span.start && span.start < end)) return false;

@@ -28,9 +28,9 @@ const SPELLINGS: Record<CurrencyCode, string> = {
   RUB: '₽ р руб рубль рубля рублей r rur rubley rublei rublej',
   SGD: 's$',
   THB: '฿ baht bt',
-  TRY: '₺ tl lira tllik tlik',
+  TRY: '₺ tl trl lira tllik tlik',
   UAH: '₴ грн grn',
-  USD: '$ us$ dollar dollars dolar долл доллар доллара долларов',
+  USD: '$ us$ dollar dollars dolar дол долл  доллар доллара долларов',
   UZS: 'сум',
   VND: '₫',
 };

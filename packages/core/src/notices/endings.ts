@@ -10,8 +10,10 @@ export interface Ending extends Span {
 }
 
 const MASK = `(?:[*•]{1,16}|(?<![${LETTERS}])x{1,16}|\\.{2,12})`;
+const IBAN_START = '\\b[a-z]{2}(?:\\d\\d(?:[a-z]{4})?\\d{0,12} ?|(?=\\*))';
+const FIRST_DIGITS = `(?:${IBAN_START}|\\d[\\d-]{0,11}|\\d{4} (?:\\d\\d)?(?=[*x]{2}))?`;
 const HIDDEN_GROUPS = '(?:[*•x]{2,4}[ -]){0,3}';
-const MASKED = `(?:\\b[a-z]{2}(?=[\\d*]))?(?:\\d[\\d-]{0,11}|\\d{4} (?=[*x]{4}))?${HIDDEN_GROUPS}(?:[*•x.]{2,12} |${MASK}-?)\\d{1,8}(?:-\\d{2,8})?`;
+const MASKED = `${FIRST_DIGITS}${HIDDEN_GROUPS}(?:[*•x.]{2,12} |${MASK}-?)\\d{1,8}(?:-\\d{2,8})?`;
 const CANDIDATE = new RegExp(
   `(?<![\\d*•])(?:${MASKED}|(?:\\d\\.?)?\\d{4})(?!\\d|[.,]\\d\\d?(?![\\d./:]))`,
   'g',
@@ -37,13 +39,13 @@ function holderByShape(lead: string, written: string): Ending['of'] | null {
   // One x may be a letter of a code.
   if (/^[^x*•.]*x[^x*•.]*$/.test(written)) return null;
   // One star may be a shop's ("SHOP*4821") or a bullet before a code.
-  if (/^\D\d/.test(written) && (DESCRIPTOR.test(lead) || /\d{5}/.test(written))) return null;
+  if (/^\D\d/.test(written) && (DESCRIPTOR.test(lead) || /^\D\d{6}$/.test(written))) return null;
   return /^[\d ]{0,8}[-*•x. ]+\d{4}$/.test(written) ? 'card' : 'account';
 }
 
 /** Digits are an ending only if they are masked, or the words around them say so. */
 export function findEndings(shown: string, skeleton: string): Ending[] {
-  return spansOf(CANDIDATE, skeleton).flatMap((span) => {
+  const endings = spansOf(CANDIDATE, skeleton).flatMap((span) => {
     const written = cut(skeleton, span);
     const lastDigits = written.replace(/^.*\D/, '');
     const masked = /[*•x]|\.\./.test(written);
@@ -56,5 +58,11 @@ export function findEndings(shown: string, skeleton: string): Ending[] {
     const of =
       holderNamed(lead, after(skeleton, span), masked) ?? (masked ? holderByShape(lead, written) : null);
     return of ? [{ ...span, of, lastDigits }] : [];
+  });
+  // One label has one ending: in "card 4821 ••7731" the first number is something else.
+  return endings.filter((ending, at) => {
+    const next = endings[at + 1];
+    if (!next || cut(skeleton, ending) !== ending.lastDigits || next.start - ending.end > 24) return true;
+    return mentions(skeleton.slice(ending.end, next.start), 'card', 'account', 'to', 'from');
   });
 }

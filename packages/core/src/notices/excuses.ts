@@ -1,8 +1,14 @@
 import { digitsIn } from './codes.ts';
 import { labels, mentions, opensWith } from './lexicon.ts';
-import { partyIn } from './party.ts';
+import { footerOf, partyIn, type Party } from './party.ts';
 import type { Scan } from './scan.ts';
 import { after, before, cut, type Span } from './spans.ts';
+
+/**
+ * How plainly a text reports a payment that is over. Codes are sent before a payment, and its time
+ * and the new balance after it.
+ */
+export type Settled = 'byBalance' | 'byTimestamp' | 'unknown';
 
 const LONGEST_CODE = 8;
 const USUAL_CODE = /^(?:\d[ -]?){6}$/;
@@ -11,35 +17,57 @@ function isReference({ rest }: Scan, suspect: Span): boolean {
   const token = cut(rest, suspect);
   return (
     token.split(/\s/).every((part) => digitsIn(part) > LONGEST_CODE) ||
-    mentions(token, 'reference') ||
+    (/^\D{3}/.test(token) && opensWith(token, 'reference')) ||
     labels(before(rest, suspect), 'reference', 'account') ||
     opensWith(after(rest, suspect), 'endingAfter')
   );
 }
 
-/** Card networks describe a shop in capitals, with its number and town: "FUEL STOP 20418 LEEDS". */
-function isInDescriptor({ shown, rest }: Scan, suspect: Span): boolean {
-  const [word] = /[A-Z]{2,}\W?[ #*/_.-]{1,2}$/.exec(before(shown, suspect)) ?? [];
-  if (!word || /[.,;:!?] /.test(word)) return false;
-  return /^[a-z]/.test(rest.slice(suspect.start - word.length, suspect.start));
+function isInName(party: Party | undefined, suspect: Span): boolean {
+  if (!party || suspect.start < party.start || suspect.start >= party.end) return false;
+  const { rest } = party.text;
+  const hasWord = /(?:^| )[^\d\s-]{2,}(?: |$)|[^\d\s-]{4}/.test(cut(rest, party));
+  const isBareNumber = !/[a-z]/.test(cut(rest, suspect));
+  if (suspect.start > party.start) return hasWord;
+  return isBareNumber ? hasWord && party.introduced !== 'not' : hasWord || party.introduced === 'surely';
 }
 
+/** Card networks describe a shop in capitals, with its number and town: "FUEL STOP 20418 LEEDS". */
+function isInDescriptor({ shown, rest }: Scan, suspect: Span): boolean {
+  const [word] = /[A-Z]{2,}(?:[ #*/_-]{1,2}|\.)$/.exec(before(shown, suspect)) ?? [];
+  return (
+    word !== undefined &&
+    /[a-zа-я]/.test(before(shown, suspect)) &&
+    /[a-z]/.test(rest[suspect.start - word.length] ?? '')
+  );
+}
+
+/** Terminals, branches and the like, which settled reports list without a label. */
+function isStray({ shown, rest }: Scan, suspect: Span, settled: Settled): boolean {
+  if (settled === 'unknown') return false;
+  const tail = after(shown, suspect);
+  const isPresented = /(?:[a-zß-ÿа-я] |[:=] ?)$/.test(before(shown, suspect)) || /^ ?[-:]/.test(tail);
+  if (settled === 'byTimestamp' && isPresented) return false;
+  const token = cut(rest, suspect);
+  if (USUAL_CODE.test(token)) return suspect.start > 0 && /^ [A-Z]{2}/.test(tail);
+  return !isLast(shown, suspect) || (settled === 'byBalance' && !/\s$/.test(before(shown, suspect)));
+}
+
+const isLast = (shown: string, span: Span): boolean => /^[.!]?$/.test(after(shown, span));
+
 /** In a plain report of a payment, a number may be a shop's or an order's. Anywhere else it is a code. */
-export function areAllExcused(text: Scan, suspects: Span[], statesBalance: boolean): boolean {
+export function areAllExcused(text: Scan, suspects: Span[], settled: Settled): boolean {
   const party = partyIn(text);
-  const hasSmallLetters = text.shown !== text.shown.toUpperCase();
+  const footer = footerOf(text);
   return suspects.every((suspect) => {
-    if (isReference(text, suspect)) return true;
-    const token = cut(text.rest, suspect);
-    const tail = after(text.shown, suspect);
-    const isLast = /^[.!]?$/.test(tail);
-    const isUsual = USUAL_CODE.test(token) && text.shown[suspect.start - 1] !== '#';
-    const isInName = party !== undefined && suspect.start >= party.start && suspect.start < party.end;
-    if (isInName || (hasSmallLetters && isInDescriptor(text, suspect))) {
-      return statesBalance || (!(isUsual && isLast) && !(suspect.start === 0 && digitsIn(token) > 3));
-    }
-    // A code is sent before a payment and a balance after it, so here stray numbers are terminals and the like.
-    if (!statesBalance) return false;
-    return /[a-z]/.test(token) || (isUsual ? suspect.start > 0 && /^ [A-Z]{2}/.test(tail) : !isLast);
+    if (suspect.start > footer && mentions(before(text.rest, suspect) + after(text.rest, suspect), 'phone'))
+      return true;
+    if (isReference(text, suspect) || isStray(text, suspect, settled)) return true;
+    // Six digits that close the text are likelier a code than a shop's number.
+    const closesLikeCode =
+      USUAL_CODE.test(cut(text.rest, suspect)) &&
+      isLast(text.shown, suspect) &&
+      text.shown[suspect.start - 1] !== '#';
+    return !closesLikeCode && (isInName(party, suspect) || isInDescriptor(text, suspect));
   });
 }

@@ -1,6 +1,7 @@
 import { findSuspects, holdsDisguisedCode } from './codes.ts';
-import { areAllExcused } from './excuses.ts';
+import { areAllExcused, type Settled } from './excuses.ts';
 import { find, mentions } from './lexicon.ts';
+import { hasTimestamp } from './moments.ts';
 import { tidy } from './normalise.ts';
 import { scan, type Scan } from './scan.ts';
 import { blank, spansOf } from './spans.ts';
@@ -32,15 +33,20 @@ function withoutLookAlikes(skeleton: string): string {
   return blank(blank(skeleton, find(skeleton, 'lookAlike')), spansOf(NAME_ENDING, skeleton));
 }
 
+function howSettled(fields: Scan[]): Settled {
+  if (statesBalance(...fields)) return 'byBalance';
+  return fields.some(({ shown }) => hasTimestamp(shown)) ? 'byTimestamp' : 'unknown';
+}
+
 function holdsCode(fields: Scan[], whole: string): boolean {
   const verifies = mentions(whole, 'verifying');
   if (verifies && fields.some(holdsDisguisedCode)) return true;
 
-  const isPlainReport = !verifies && fields.some(({ sums }) => sums.length > 0);
-  const hasBalance = statesBalance(...fields);
+  const hasSum = fields.some(({ sums }) => sums.length > 0);
+  const settled = howSettled(fields);
   return fields.some((field) => {
     const suspects = findSuspects(field);
-    return suspects.length > 0 && !(isPlainReport && areAllExcused(field, suspects, hasBalance));
+    return suspects.length > 0 && (verifies || !hasSum || !areAllExcused(field, suspects, settled));
   });
 }
 
@@ -48,7 +54,9 @@ function holdsCode(fields: Scan[], whole: string): boolean {
 export function filterNotice({ title, text, others = [] }: Notice): ClearedNotice | null {
   // Android repeats one text in several fields, which must not count against its length.
   const extras = [...new Set(others)].filter((other) => other !== title && other !== text);
-  if ([title, text, ...extras].join('').length > LONGEST_TEXT) return null;
+  const raw = [title, text, ...extras].join('');
+  // Tidying can turn one character into eighteen.
+  if (raw.length > LONGEST_TEXT || tidy(raw).length > LONGEST_TEXT) return null;
 
   const notice = { title: scan(tidy(title)), body: scan(tidy(text)) };
   const fields = [notice.title, notice.body, ...extras.map((extra) => scan(tidy(extra)))];

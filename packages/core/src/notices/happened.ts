@@ -6,21 +6,24 @@ export interface Evidence {
   party: Party | undefined;
   /** The text shows a card or account, a balance, a sign or a timestamp, as a ledger's line does. */
   isLedgerLine: boolean;
+  hasBalance: boolean;
   isInInstalments: boolean;
 }
 
 function isRuledOut(
   { whole, opening }: Wording,
-  { party, isLedgerLine, isInInstalments }: Evidence,
+  { party, hasBalance, isLedgerLine, isInInstalments }: Evidence,
 ): boolean {
-  if (mentions(whole, 'declined', 'request') || mentions(opening, 'advert')) return true;
+  // Once the opening has said "you paid", a later "not" or "review" is about something else.
+  if (mentions(mentions(opening, 'spent', 'received') ? opening : whole, 'declined', 'request')) return true;
+  if (mentions(opening, 'advert') && !hasBalance && !(isLedgerLine && mentions(opening, 'done'))) return true;
   const isNamed = party !== undefined && party.introduced !== 'not';
   // Instalments lie ahead, but their purchase has been made.
   if (isInInstalments && isNamed) return false;
   if (mentions(opening, 'notNow')) return true;
   if (mentions(opening, 'scheduled') && !(mentions(opening, 'done') && (isNamed || isLedgerLine)))
     return true;
-  const sumsUp = mentions(opening, 'period', 'month') && !mentions(opening, 'noParty');
+  const sumsUp = mentions(opening, 'period', 'month') && !mentions(opening, 'noParty', 'income', 'refund');
   return sumsUp && party?.introduced !== 'surely' && !isLedgerLine && !mentions(opening, 'movement');
 }
 
@@ -30,7 +33,7 @@ export function hasHappened(wording: Wording, evidence: Evidence): boolean {
   const { whole, opening, strangeWords } = wording;
   const introduced = evidence.party?.introduced ?? 'not';
   if (mentions(opening, 'done', 'toReader'))
-    return evidence.isLedgerLine || strangeWords <= (introduced === 'not' ? 3 : 6);
+    return evidence.isLedgerLine || strangeWords <= (introduced === 'not' ? 2 : 5);
   if (evidence.isLedgerLine) return true;
   return introduced === 'surely'
     ? strangeWords <= 2

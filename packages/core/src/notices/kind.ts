@@ -1,4 +1,4 @@
-import { find, mentions } from './lexicon.ts';
+import { closesWith, find, mentions } from './lexicon.ts';
 import type { Party } from './party.ts';
 import { before, blank } from './spans.ts';
 import type { Sum } from './sums.ts';
@@ -20,24 +20,31 @@ function statedKind(skeleton: string, sign: Sum['sign']): PaymentKind | null {
   return expense ? 'expense' : null;
 }
 
-/** Without a verb: "£20 from Tom", "£7 at the bakery", or a shop's name over a sum and a card. */
-function impliedKind(whole: string, party: Party): PaymentKind | null {
-  if (party.introduced === 'perhaps' && mentions(before(party.text.rest, party).slice(-6), 'from'))
-    return 'income';
-  return party.introduced !== 'not' || mentions(whole, 'card') ? 'expense' : null;
+/** Without a verb: "£20 from Tom", "£7 at the bakery", or a shop's name and a sum. */
+function impliedKind(
+  { whole, strangeWords }: Wording,
+  sum: Sum,
+  party: Party,
+  isLedgerLine: boolean,
+): PaymentKind | null {
+  if (closesWith(before(party.text.rest, party), 'from') && strangeWords === 0) return 'income';
+  if (party.introduced === 'surely' || (isLedgerLine && party.weight > 0)) return 'expense';
+  const isBare = sum.start === 0 && !mentions(party.text.rest, 'balance');
+  const isSuggested = isBare || isLedgerLine || party.introduced === 'perhaps' || mentions(whole, 'card');
+  return isSuggested && strangeWords === 0 ? 'expense' : null;
 }
 
 /** Which way the money went, if anything tells. */
 export function kindOf(
-  { whole, opening }: Wording,
+  wording: Wording,
   sum: Sum,
   party: Party | undefined,
   isLedgerLine: boolean,
 ): PaymentKind | null {
   return (
-    statedKind(opening, sum.sign) ??
-    statedKind(whole, sum.sign) ??
-    (party && sum.currency ? impliedKind(whole, party) : null) ??
-    (mentions(whole, 'movement') || (party && sum.currency && isLedgerLine) ? 'expense' : null)
+    statedKind(wording.opening, sum.sign) ??
+    statedKind(wording.whole, sum.sign) ??
+    (party && sum.currency ? impliedKind(wording, sum, party, isLedgerLine) : null) ??
+    (mentions(wording.whole, 'movement') ? 'expense' : null)
   );
 }

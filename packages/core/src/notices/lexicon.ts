@@ -20,18 +20,29 @@ function phrasesOf(topic: Topic): string[] {
     .filter(Boolean);
 }
 
+function sourceOf(phrases: string[]): string {
+  return (
+    [...new Set(phrases)]
+      // The first alternative to match wins, so a phrase must come before its first word.
+      .sort((a, b) => b.split(' ').length - a.split(' ').length)
+      .join('|')
+      .replaceAll('(', '(?:')
+      .replaceAll('.', '\\.')
+      .replaceAll(GAP, `${WORD_END}(?:[^.!?\\n]|\\.(?!\\s)){1,80}?${WORD_START}`)
+      .replaceAll(' ', '[\\s-]')
+      .replaceAll('*', `[${LETTERS}]{0,24}`)
+      .replaceAll('#', '(?<![\\d.,])\\d{1,3}(?!\\d)')
+  );
+}
+
 function compile(phrases: string[]): RegExp {
-  const source = [...new Set(phrases)]
-    // The first alternative to match wins, so a phrase must come before its first word.
-    .sort((a, b) => b.split(' ').length - a.split(' ').length)
-    .join('|')
-    .replaceAll('(', '(?:')
-    .replaceAll('.', '\\.')
-    .replaceAll(GAP, `${WORD_END}(?:[^.!?\\n]|\\.(?!\\s)){1,80}?${WORD_START}`)
-    .replaceAll(' ', '[\\s-]')
-    .replaceAll('*', `[${LETTERS}]{0,24}`)
-    .replaceAll('#', '(?<![\\d.,])\\d{1,3}(?!\\d)');
-  return new RegExp(`${WORD_START}(?=[${LETTERS}\\d])(?:${source})${WORD_END}`, 'g');
+  // Trying words only at letters, and counts only at digits, makes a text of digits cheap.
+  const counts = phrases.filter((phrase) => /^[#\d]/.test(phrase));
+  const words = `(?=[${LETTERS}])(?:${sourceOf(phrases.filter((phrase) => !counts.includes(phrase)))})`;
+  return new RegExp(
+    `${WORD_START}(?:${[sourceOf(counts), words].filter(Boolean).join('|')})${WORD_END}`,
+    'g',
+  );
 }
 
 // A pattern is compiled on first use, so that importing this folder costs the app's start nothing.
@@ -64,7 +75,7 @@ export function opensWith(skeleton: string, ...topics: Topic[]): boolean {
 /** Allows for the punctuation that follows a label, as in "Ref.: #". */
 export function closesWith(skeleton: string, ...topics: Topic[]): boolean {
   const close = skeleton.slice(-LONGEST_LABEL);
-  const labelEnd = close.search(/[\s:=#_+("«[-]{0,4}$/);
+  const labelEnd = close.search(/[\s:=#_+|("«[-]{0,4}$/);
   return topics.some((topic) => find(close, topic).some(({ end }) => end >= labelEnd));
 }
 

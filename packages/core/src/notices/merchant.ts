@@ -5,7 +5,7 @@ import { cut } from './spans.ts';
 
 const MOST_DIGITS = 2;
 const LONGEST_NAME = 60;
-const LOOSE_ENDS = /^[\s&+*/#_-]+|[\s&+*/#_-]+$/g;
+const LOOSE_ENDS = /^[\s&+*/#_|-]+|[\s&+*/#_|-]+$/g;
 
 /** The second wall: a code that passed for a shop's number goes no further. 7-Eleven and O2 stay whole. */
 export function merchantOf(party: Party): string | null {
@@ -16,7 +16,7 @@ export function merchantOf(party: Party): string | null {
   const goes = (word: string) => (hasTooMany ? digitsIn(word) > 0 : isCodeLike(skeletonOf(word)));
   // What follows a shop's number is its town, so the name ends there.
   const parts = name
-    .replace(/[^\s*_/]+/g, (word) => (goes(word) ? '\n' : word))
+    .replace(/[A-Z][a-z]{3,}(?=-\d)|[^\s*_/]+/g, (word) => (goes(word) ? '\n' : word))
     .split('\n')
     .map((part) => part.slice(0, LONGEST_NAME).replace(LOOSE_ENDS, ''));
   return parts.find((part) => part.length > 1) ?? null;

@@ -6,7 +6,7 @@ const MONTH = '(?:0?[1-9]|1[0-2])';
 const YEAR = '(?:20[0-4]\\d|[1-3]\\d)';
 const dateWith = (mark: string): string =>
   `(?:${DAY}${mark}${MONTH}|${MONTH}${mark}${DAY})${mark}${YEAR}|${YEAR}${mark}${MONTH}${mark}${DAY}`;
-const TIME = '(?:[01]?\\d|2[0-3])[:h][0-5]\\d(?::[0-5]\\d)?(?: ?[ap]m\\b)?';
+const TIME = '(?:[01]?\\d|2[0-3])[:h][0-5]\\d(?::[0-5]\\d)?(?: ?[ap]m\\b)?|[01]?\\d\\.[0-5]\\d ?[ap]m\\b';
 const NUMERIC = new RegExp(
   `(?<!\\d|\\d[.-](?!\\d\\d:))(?:${['\\.', '/', '-'].map(dateWith).join('|')}|${TIME}|${DAY}/${DAY}|${MONTH}[/.]20[0-4]\\d)(?!\\d)`,
   'g',
@@ -34,3 +34,7 @@ export const findShortDates = (skeleton: string): Span[] => spansOf(SHORT_DATE, 
 export const isShortDate = (skeleton: string, figure: Span): boolean =>
   findShortDates(cut(skeleton, figure))[0]?.start === 0 &&
   !closesWith(before(skeleton, figure), 'amount', 'balance', 'expense', 'income');
+
+/** A time to the second, or beside a date: when something took place, not a deadline. */
+export const hasTimestamp = (text: string): boolean =>
+  /\d:\d\d:\d\d|\d\d[./-]\d{2,4},? \d\d:\d\d|\d:\d\d[ ;]\d\d[./-]\d\d[./-]/.test(text);

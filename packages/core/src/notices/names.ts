@@ -46,9 +46,12 @@ const spanOf = (words: Word[]): Span => ({ start: words[0]?.start ?? 0, end: wor
 
 function nameIn({ rest }: Scan, run: Word[]): Span[] {
   const whole = spanOf(run.filter((word) => !word.known || hasCapital(word.shown)));
+  const lead = before(rest, whole);
+  const isDescriptor =
+    run.some(({ known }) => !known) && run.every(({ shown }) => shown === shown.toUpperCase());
   // After "at", banks' own words are part of the name (Card Factory), unless they label the next figure.
   const isAllName =
-    closesWith(before(rest, whole), 'at') &&
+    (closesWith(lead, 'at') || (isDescriptor && closesWith(lead, 'toOrFrom'))) &&
     !BEFORE_FIGURE.test(after(rest, whole)) &&
     !mentions(cut(rest, whole), 'declined', 'noParty');
   if (isAllName) return [whole];

@@ -5,6 +5,7 @@ import { hasHappened } from './happened.ts';
 import { kindOf, type PaymentKind } from './kind.ts';
 import { find, mentions } from './lexicon.ts';
 import { merchantOf } from './merchant.ts';
+import { hasTimestamp } from './moments.ts';
 import { findParty } from './party.ts';
 import { cut } from './spans.ts';
 import { amountOf, findTotal, statesBalance } from './total.ts';
@@ -19,8 +20,6 @@ export interface Payment {
   cardLast4: string | null;
   instalments: number | null;
 }
-
-const TIMESTAMP = /\d\d:\d\d:\d\d|\d\d[./-]\d{2,4},? \d\d:\d\d/;
 
 function instalmentsIn({ whole, opening }: Wording): number | null {
   // An offer to split the purchase may follow it.
@@ -39,12 +38,15 @@ export function parseNotice({ title, body }: ClearedNotice): Payment | null {
   const wording = wordingOf(title, body, total.text === body ? total.sum.end : 0, party);
   const instalments = instalmentsIn(wording);
   const endings = [...body.endings, ...title.endings];
+  const hasBalance = statesBalance(title, body);
   const isLedgerLine =
-    endings.length > 0 || total.sum.sign !== null || statesBalance(title, body) || TIMESTAMP.test(body.shown);
-  if (!hasHappened(wording, { party, isLedgerLine, isInInstalments: instalments !== null })) return null;
+    endings.length > 0 || total.sum.sign !== null || hasBalance || hasTimestamp(body.shown);
+  if (!hasHappened(wording, { party, hasBalance, isLedgerLine, isInInstalments: instalments !== null }))
+    return null;
 
   const card = endings.find(({ of, lastDigits }) => of === 'card' && lastDigits.length >= 4);
-  const kind = kindOf(wording, total.sum, party, isLedgerLine);
+  // A card, a sum and what is left can hardly be anything else.
+  const kind = kindOf(wording, total.sum, party, isLedgerLine) ?? (card && hasBalance ? 'expense' : null);
   if (!kind) return null;
 
   return {

@@ -10,9 +10,11 @@ export interface Party extends Span {
   text: Scan;
   /** How the words around the name introduce it. */
   introduced: 'surely' | 'perhaps' | 'not';
+  weight: number;
 }
 
 const AFTER_FIGURE = new RegExp(`${BLANK}[\\s.,;:•|"()-]{0,3}$`);
+const SENTENCE_START = /(?:^|[.!?:|] |\n)$/;
 const CAPITALS = /[A-ZА-Я]{3}/;
 const INFLECTED = new RegExp(`^${CASE_ENDING}`);
 const BEFORE_FIGURE = new RegExp(`^[\\s.,;:•|"()-]{0,3}${BLANK}`);
@@ -31,42 +33,55 @@ export function footerOf(text: Scan): number {
   return find(text.rest, 'footer').find(({ start }) => start >= from)?.start ?? text.rest.length;
 }
 
-function weightOf(party: Party, total: Span | undefined, balance: Span | undefined): number {
+function weightOf(party: Omit<Party, 'weight'>, total: Span | undefined, balance: Span | undefined): number {
   const { shown, rest } = party.text;
   const written = cut(shown, party);
-  const tail = after(shown, party);
+  const [lead, tail] = [before(rest, party), after(rest, party)];
   const inCapitals = CAPITALS.test(written);
-  const alone = party.introduced === 'not' && !/[ */.]/.test(written);
+  const followsPayment = closesWith(lead, 'expense', 'refund', 'movement');
+  const alone = party.introduced === 'not' && !followsPayment && !/[ */.]\D/.test(written);
+  const opensSentence = SENTENCE_START.test(lead) && /^\.? [a-zà-ÿа-я]/.test(after(shown, party));
+  const isSubject = opensSentence && opensWith(tail.replace(/^\./, ''), 'toReader', 'done', 'prose');
   const signs: [boolean, number][] = [
     [party.introduced === 'surely', 10],
     [party.introduced === 'perhaps', 4],
+    [isSubject && !alone, 5],
+    [isSubject && alone && party.start === 0, 3],
+    [followsPayment, inCapitals ? 3 : 2],
     [inCapitals, 1],
     [!alone, 1],
-    [AFTER_FIGURE.test(before(rest, party)), 1],
-    [inCapitals && closesWith(before(rest, party), 'expense') && !opensWith(after(rest, party), 'card'), 3],
+    [AFTER_FIGURE.test(lead), 1],
     [total !== undefined && party.start >= total.end, 1],
     [total !== undefined && Math.max(party.start - total.end, total.start - party.end) <= 3, 1],
-    // One word before a figure is likelier its label, and one before small letters just opens a sentence.
-    [alone && BEFORE_FIGURE.test(after(rest, party)) && party.end <= (total?.start ?? 0), -2],
+    // Card networks write SHOP>TOWN.
+    [/^["' ]{0,2}>/.test(tail), 3],
+    // One word before a figure is likelier its label, and one that opens a sentence has its capital anyway.
+    [alone && BEFORE_FIGURE.test(tail) && party.end <= (total?.start ?? 0), -2],
     [alone && /^\.?[:=]/.test(tail) && (party.start > 0 || !inCapitals), -2],
-    [
-      alone && !inCapitals && /^ [a-zà-ÿа-я]/.test(tail) && !opensWith(after(rest, party), 'prose', 'done'),
-      -2,
-    ],
+    [alone && !inCapitals && opensSentence && !isSubject, -4],
     [!hasCapital(written), -1],
-    [written.length <= 2, -2],
+    [
+      !written.includes(' ') &&
+        opensWith(tail, 'card') &&
+        !AFTER_FIGURE.test(lead) &&
+        party.introduced === 'not',
+      -5,
+    ],
+    [alone && mentions(cut(rest, party), 'reference'), -5],
+    [/^\D\D?$/.test(written), -2],
     // Banks sign off after the balance.
-    [balance !== undefined && party.start > balance.end, -4],
+    [balance !== undefined && party.start > balance.end, party.introduced === 'perhaps' ? -6 : -4],
     [mentions(cut(rest, party), 'bank'), -5],
   ];
   return signs.reduce((weight, [present, worth]) => (present ? weight + worth : weight), 0);
 }
 
 /** The reader's own name, or their card's: "Dear Ann", "with your Sapphire card". */
-const isReaders = (party: Party): boolean => closesWith(before(party.text.rest, party), 'notParty');
+const isReaders = (party: Span & { text: Scan }): boolean =>
+  closesWith(before(party.text.rest, party), 'notParty');
 
 /** The likeliest of a text's names. */
-export function partyIn(text: Scan): (Party & { weight: number }) | undefined {
+export function partyIn(text: Scan): Party | undefined {
   const total = findTotal(text)?.sum;
   const balance = total && text.sums.find(({ role, start }) => role === 'balance' && start > total.start);
   const footer = footerOf(text);
@@ -87,25 +102,31 @@ function partyInTitle(title: Scan, body: Scan): Party | undefined {
   const hasNoParty =
     mentions(body.rest, 'noParty') && body.sums.slice(1).every(({ role }) => role === 'balance');
   if (hasNoParty || mentions(title.rest, 'bank')) return undefined;
-  return isSentence ? party : { text: title, start: 0, end: title.shown.length, introduced: 'not' };
+  if (isSentence) return party;
+  // One word may well be the bank's own name. Several, none of them "bank", seldom are.
+  const isLong = title.words.filter(({ known }) => !known).length > 1;
+  // A full sentence would have introduced a name of its own.
+  const weight = (isLong ? 2 : 0) + (mentions(body.rest, 'spent') ? 2 : 0);
+  return { text: title, start: 0, end: title.shown.length, introduced: 'not', weight };
+}
+
+function isSomethingElse(party: Party): boolean {
+  const { shown, rest, sums } = party.text;
+  const written = cut(shown, party);
+  // On a shared card, a purchase also names who made it: "Elena P."
+  const isBuyer = / \D\.?$/.test(written) && mentions(rest, 'expense');
+  const isReward = sums.slice(1).some(({ end }) => end + 1 === party.start) && !CAPITALS.test(written);
+  return party.introduced === 'not' && (isBuyer || isReward);
 }
 
 /** Wallets put the other party in the title, where banks put their own name. */
 export function findParty(title: Scan, body: Scan): Party | undefined {
   const inBody = partyIn(body);
-  // Cash is taken out "in" a town, which is nobody.
-  if (
-    inBody?.introduced === 'perhaps' &&
-    mentions(body.rest, 'cash') &&
-    !CAPITALS.test(cut(body.shown, inBody))
-  )
-    return undefined;
   const inTitle = partyInTitle(title, body);
-  if (!inBody || !inTitle) return inBody ?? inTitle;
-  if (inBody.introduced === 'surely') return inBody;
-  const titleIsSurer = inTitle.introduced !== 'not' || (title.sums.length > 0 && inBody.introduced === 'not');
-  // On a shared card, a purchase also names who made it.
-  const isBuyer =
-    inBody.introduced === 'not' && / \D$/.test(cut(body.shown, inBody)) && mentions(body.rest, 'expense');
-  return titleIsSurer || isBuyer || inBody.weight < 0 ? inTitle : inBody;
+  if (!inBody) return inTitle;
+  const inCapitals = CAPITALS.test(cut(body.shown, inBody));
+  // Cash is taken out "in" a town, which is nobody.
+  if (inBody.introduced === 'perhaps' && !inCapitals && mentions(body.rest, 'cash')) return undefined;
+  if (!inTitle || (inCapitals && inBody.weight > 0 && inTitle.introduced === 'not')) return inBody;
+  return inTitle.weight > inBody.weight || isSomethingElse(inBody) ? inTitle : inBody;
 }

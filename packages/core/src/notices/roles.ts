@@ -19,13 +19,13 @@ export function roleOf(rest: string, sum: Sum, previous: Sum | undefined, next: 
 
   // In "12 € available 80 €" the word labels the next sum, not this one.
   const tail = after(rest, sum).slice(0, (next?.start ?? Infinity) - sum.end);
-  const labelsNext = next && !/[,;()\n]|\. \S/.test(tail.trim()) && lastMention(tail, 'amount') < 0;
+  const labelsNext = next && !/[,;()\n]|\. \S/.test(tail.trim()) && lastMention(tail, 'notBalance') < 0;
   if (opensWith(tail, 'termAfter')) return 'term';
   if (!labelsNext && opensWith(tail, 'balanceAfter')) return 'balance';
 
   // Of the words in its own sentence, the nearest says what a sum is.
   const sentence = lead.split(/[.!?;]\s(?=.)|\n(?=.)/).at(-1) ?? '';
-  const moved = lastMention(sentence, 'expense', 'income', 'refund', 'movement', 'amount');
+  const moved = lastMention(sentence, 'expense', 'income', 'refund', 'movement', 'amount', 'notBalance');
   const name = lastMention(sentence, 'at', 'afterName');
   if (
     lastMention(labels.slice(lead.length - sentence.length), 'balance') >= Math.max(moved, name, 0) &&

@@ -18,10 +18,10 @@ const SENTENCE_END = /[.!?]\s(?![a-zß-ÿа-я])/;
 const QUOTED_MEMO = /["«„“][^"«»„“”]{1,80}["»“”]/g;
 
 /** A shop called Tomorrow announces nothing, but a doubtful name may be the very word that matters. */
-function withoutName(text: Scan, party: Party | undefined, hasEnding: boolean): string {
+function withoutName(text: Scan, party: Party | undefined, isTerse: boolean): string {
   if (party?.text !== text) return text.rest;
   const name = cut(text.shown, party);
-  const standsOut = hasEnding && name.split(' ').every(hasCapital) && text.shown !== text.shown.toUpperCase();
+  const standsOut = isTerse && name.split(' ').every(hasCapital) && text.shown !== text.shown.toUpperCase();
   const isName = party.introduced !== 'not' || (standsOut && !mentions(cut(text.rest, party), 'request'));
   return isName && !mentions(cut(text.rest, party), 'declined') ? blank(text.rest, [party]) : text.rest;
 }
@@ -37,7 +37,7 @@ const strangeWordsIn = (text: Scan, wording: string): number =>
 
 export function wordingOf(title: Scan, body: Scan, sumEnd: number, party: Party | undefined): Wording {
   const hasEnding = title.endings.length + body.endings.length > 0;
-  const heading = withoutName(title, party, hasEnding);
+  const heading = withoutName(title, party, hasEnding || body.words.length === 0);
   const report = withoutName(body, party, hasEnding)
     .slice(0, footerOf(body))
     .replace(QUOTED_MEMO, (memo) => (mentions(memo, 'declined') ? memo : ' '.repeat(memo.length)));

@@ -38,8 +38,8 @@ export function wordsOf(shown: string, rest: string): Word[] {
     );
   };
   // Banks leave out the space after a full stop: "SHOP 45.Balance".
-  const parted = rest.replace(/\.(?=\D{5})/g, (stop, at: number) =>
-    unknown[at + 1] === BLANK && unknown[at + 5] === BLANK ? ';' : stop,
+  const parted = rest.replace(/[./]/g, (stop, at: number) =>
+    unknown.startsWith(BLANK.repeat(5), at + 1) ? ';' : stop,
   );
   return spansOf(WORD, parted).map((span) => ({ ...span, shown: cut(shown, span), known: isKnown(span) }));
 }

@@ -37,7 +37,7 @@ export interface Vocabulary {
   amount: string;
   /** Before a sum that did not move. */
   balance: string;
-  /** Would match `balance`, and is none. */
+  /** Shows that the sum after it is no balance, though `balance` matches. */
   notBalance: string;
   /** After a sum that did not move. */
   balanceAfter: string;
