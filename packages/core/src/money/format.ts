@@ -48,3 +48,15 @@ export const decimalMarkOf = (locale: string): '.' | ',' =>
 /** An amount as a form's field shows it for editing, which `parseAmount` reads back unchanged. */
 export const editableAmount = (minor: Minor, currency: CurrencyCode, locale: string): string =>
   decimalOf(minor, currency).replace('.', decimalMarkOf(locale));
+
+/** Hermes has no `Intl.DisplayNames`, but it can spell out one unit of a currency. */
+export const nameOfCurrency = (currency: CurrencyCode, locale: string): string =>
+  (1)
+    .toLocaleString(locale, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'name',
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    })
+    .replace(/\s*1\s*/, '');

@@ -2,6 +2,9 @@ import * as z from 'zod';
 import { isDay } from '../calendar/index.ts';
 import { isCurrency } from '../money/index.ts';
 
+// Neither Hermes nor the web app's content policy lets zod compile code at run time.
+z.config({ jitless: true });
+
 // Each rule's message is a code. Forms and the server share the rules, and the app translates the codes.
 
 export const id = z.guid().toLowerCase();
@@ -18,8 +21,8 @@ export const email = z
 /** Normalised to UTC with milliseconds, so that moments compare as strings. */
 export const moment = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((text) => isDay(text.slice(0, 10)), { error: 'notADate', abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .refine((text) => isDay(text.slice(0, 10)), 'notADate');
 
 export const signedAmount = z.string().regex(/^-?\d{1,14}(\.\d{1,4})?$/, 'notANumber');
 export const unsignedAmount = signedAmount.refine((text) => !text.startsWith('-'), 'negative');

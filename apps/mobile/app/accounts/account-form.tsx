@@ -1,0 +1,56 @@
+import type { Account } from '@cardfold/core/rows';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountFields } from '@/components/accounts/account-fields';
+import { AccountRemoval } from '@/components/accounts/account-removal';
+import { useAccountForm } from '@/components/accounts/use-account-form';
+import { ActionButton, GonePage, Page } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSave } from '@/hooks/use-save';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectAccountsById, selectRoles } from '@/src/store/selectors/books';
+import { selectMainCurrency } from '@/src/store/selectors/user';
+
+function AccountEditor({ account }: { account: Account | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const save = useSave();
+  const { form, submit } = useAccountForm(account, useAppSelector(selectMainCurrency));
+  const leave = useLeaveGuard(form.isDirty);
+
+  const finish = () =>
+    submit(async (changes) => {
+      const saved = await save(changes);
+      if (saved) leave();
+      return saved;
+    });
+  // The page underneath is the deleted account's own.
+  const leaveBoth = () => leave(() => navigation.dispatch(StackActions.pop(2)));
+
+  return (
+    <Page
+      title={t(account ? 'accounts.edit' : 'accounts.newTitle')}
+      footer={<ActionButton label={t('common.save')} onPress={finish} />}
+    >
+      <AccountFields form={form} account={account} />
+      {account && <AccountRemoval account={account} onArchived={() => leave()} onDeleted={leaveBoth} />}
+    </Page>
+  );
+}
+
+export function AccountFormPage({ route }: StaticScreenProps<{ id?: string } | undefined>) {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  const stored = useAppSelector((state) =>
+    id && selectRoles(state)[id] === 'owner' ? selectAccountsById(state)[id] : undefined,
+  );
+  // The editor stays up while its own Delete takes it off the screen.
+  const [opened] = useState(stored);
+  const account = stored ?? opened;
+  return id && !account ? (
+    <GonePage title={t('accounts.edit')} />
+  ) : (
+    <AccountEditor key={id} account={account} />
+  );
+}

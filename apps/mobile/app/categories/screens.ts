@@ -1,0 +1,3 @@
+export const categoryScreens = {
+  Categories: { screen: () => null, linking: 'settings/categories' },
+};

@@ -1,0 +1,4 @@
+export const draftScreens = {
+  Drafts: { screen: () => null, linking: 'drafts' },
+  DraftSettings: { screen: () => null, linking: 'settings/drafts' },
+};

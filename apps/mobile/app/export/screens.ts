@@ -1,0 +1,3 @@
+export const exportScreens = {
+  Export: { screen: () => null, linking: 'export' },
+};

@@ -1,0 +1,3 @@
+export const goalScreens = {
+  Goals: { screen: () => null, linking: 'goals' },
+};

@@ -1,0 +1,3 @@
+export const lockScreens = {
+  LockSettings: { screen: () => null, linking: 'settings/lock' },
+};

@@ -1,0 +1,109 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import type { ComponentProps } from 'react';
+import { Platform } from 'react-native';
+import { Frame } from '@/components/shell/frame';
+import { TabBar } from '@/components/shell/tab-bar';
+import { usePalette } from '@/hooks/use-look';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectStage } from '@/src/store/selectors/user';
+import { accountScreens } from './accounts/screens';
+import { categoryScreens } from './categories/screens';
+import { draftScreens } from './drafts/screens';
+import { EntryPage } from './entry';
+import { exportScreens } from './export/screens';
+import { goalScreens } from './goals/screens';
+import { lockScreens } from './lock/screens';
+import { noteScreens } from './notes/screens';
+import { reminderScreens } from './reminders/screens';
+import { settingsScreens } from './settings/screens';
+import { SetupPage } from './setup';
+import { sharingScreens } from './sharing/screens';
+import { SignInPage } from './sign-in';
+import { HomePage } from './tabs/home';
+import { MorePage } from './tabs/more';
+import { ReportsPage } from './tabs/reports';
+import { TransactionsPage } from './tabs/transactions';
+import { UnsavedPage } from './unsaved';
+import { widgetScreens } from './widget/screens';
+
+const Tabs = createBottomTabNavigator({
+  tabBar: ({ state }) => <TabBar current={state.routeNames[state.index]} />,
+  backBehavior: 'history',
+  screenOptions: { headerShown: false, freezeOnBlur: true },
+  screens: {
+    Home: { screen: HomePage, linking: '' },
+    Transactions: { screen: TransactionsPage, linking: 'transactions' },
+    Reports: { screen: ReportsPage, linking: 'reports' },
+    More: { screen: MorePage, linking: 'more' },
+  },
+});
+
+const useIsSignedOut = () => useAppSelector(selectStage) === 'signIn';
+const useIsInSetup = () => useAppSelector(selectStage) === 'setup';
+const useIsSetUp = () => useAppSelector(selectStage) === 'app';
+
+// On phones not a native modal, over which iOS would show neither our dialog nor the lock.
+const OVER_THE_CURRENT_SCREEN: NativeStackNavigationOptions =
+  Platform.OS === 'web'
+    ? { presentation: 'transparentModal' }
+    : { animation: 'slide_from_bottom', animationDuration: 200, gestureEnabled: false };
+
+const Stack = createNativeStackNavigator({
+  layout: ({ state, children }: ComponentProps<typeof Frame>) => <Frame state={state}>{children}</Frame>,
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: { SignIn: { screen: SignInPage, linking: 'sign-in' } } },
+    InSetup: { if: useIsInSetup, screens: { Setup: { screen: SetupPage, linking: 'setup' } } },
+    SetUp: {
+      if: useIsSetUp,
+      screens: {
+        Tabs,
+        Entry: {
+          screen: EntryPage,
+          linking: 'entry',
+          options: OVER_THE_CURRENT_SCREEN,
+        },
+        Unsaved: { screen: UnsavedPage, linking: 'unsaved' },
+        ...accountScreens,
+        ...categoryScreens,
+        ...draftScreens,
+        ...exportScreens,
+        ...goalScreens,
+        ...lockScreens,
+        ...noteScreens,
+        ...reminderScreens,
+        ...settingsScreens,
+        ...sharingScreens,
+        ...widgetScreens,
+      },
+    },
+  },
+});
+
+type RootStack = typeof Stack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- This gives every `navigate` its routes.
+  interface RootNavigator extends RootStack {}
+}
+
+const Navigation = createStaticNavigation(Stack);
+
+const linking = { enabled: true, prefixes: [createURL('/')], config: { initialRouteName: 'Tabs' } };
+const documentTitle = {
+  formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · Cardfold` : 'Cardfold'),
+};
+
+export function Navigator() {
+  const { dark, accent, page, card, text, border, expense } = usePalette();
+  const colors = { primary: accent, background: page, card, text, border, notification: expense };
+  return (
+    <Navigation theme={{ ...DefaultTheme, dark, colors }} linking={linking} documentTitle={documentTitle} />
+  );
+}

@@ -1,0 +1,3 @@
+export const noteScreens = {
+  Notes: { screen: () => null, linking: 'notes' },
+};

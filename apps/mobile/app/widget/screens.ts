@@ -1,0 +1,3 @@
+export const widgetScreens = {
+  WidgetSettings: { screen: () => null, linking: 'settings/widget' },
+};

@@ -1,0 +1,24 @@
+import type { CurrencyCode } from '@cardfold/core/money';
+import type { Change } from '@cardfold/core/rows';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ui';
+import { AccountFields } from './account-fields';
+import { useAccountForm } from './use-account-form';
+
+/** Setup's offer of a first account. */
+export function FirstAccount({
+  currency,
+  onSave,
+}: {
+  currency: CurrencyCode;
+  onSave: (changes: Change[]) => Promise<boolean>;
+}) {
+  const { t } = useTranslation();
+  const { form, submit } = useAccountForm(undefined, currency);
+  return (
+    <>
+      <AccountFields form={form} />
+      <ActionButton label={t('common.save')} onPress={() => submit(onSave)} />
+    </>
+  );
+}

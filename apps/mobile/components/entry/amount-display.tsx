@@ -1,0 +1,133 @@
+import {
+  exchangeOf,
+  isSum,
+  readable,
+  suggestedReceipt,
+  totalOf,
+  type EntryMode,
+  type EntryProblems,
+} from '@cardfold/core/entry';
+import { editableAmount, type CurrencyCode } from '@cardfold/core/money';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FitText, Inline, Label, Tappable, useProblemText } from '@/components/ui';
+import { RADIUS, SPACE, type Tone } from '@/constants/theme';
+import { useFormats } from '@/hooks/use-formats';
+import { themedStyles } from '@/hooks/use-look';
+import type { EntrySeed } from './entry-seed';
+import type { EntryState } from './use-entry-input';
+
+export type AmountName = 'amount' | 'received';
+
+export const MODE_TONES: Record<EntryMode, Tone> = {
+  expense: 'expense',
+  income: 'income',
+  transfer: 'accent',
+  refund: 'income',
+};
+
+interface AmountDisplayProps {
+  entry: EntryState;
+  paid: EntrySeed['paid'];
+  problems: EntryProblems;
+  /** The amount that the keypad types into. */
+  active: AmountName;
+  onActivate: (name: AmountName) => void;
+}
+
+/** The large amount, or for a transfer between currencies both amounts, with one line of advice below. */
+export function AmountDisplay({
+  entry: { input, account, context },
+  paid,
+  problems,
+  active,
+  onActivate,
+}: AmountDisplayProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { money, locale } = useFormats();
+  const problem = useProblemText()(problems.amount ?? problems.received);
+  const exchange = exchangeOf(input, context.accounts);
+  const suggestion = input.received ? null : suggestedReceipt(input, context);
+
+  // The locale decides where the symbol stands.
+  const shown = (typed: string, currency: CurrencyCode | undefined) =>
+    currency && /^[\d.,+-]*$/.test(typed)
+      ? money(0, currency).replace(/0([.,]0+)?/, readable(typed) || '0')
+      : typed || '0';
+
+  function advice() {
+    const currency = (active === 'received' ? exchange?.to : account)?.currency;
+    const total = currency && isSum(input[active]) && totalOf(input[active], currency, locale);
+    if (currency && total && total.ok) return `= ${money(total.value, currency)}`;
+    if (paid && paid.currency !== currency)
+      return t('entry.billedAmount', { paid: money(paid.minor, paid.currency), currency });
+    return suggestion === null ? '' : t('entry.suggestedByRate');
+  }
+
+  const box = (name: AmountName, currency: CurrencyCode, fallback: string) => (
+    <Tappable
+      role="radio"
+      aria-checked={active === name}
+      onPress={() => onActivate(name)}
+      style={[styles.box, active === name && styles.activeBox]}
+    >
+      <Label variant="small" tone="secondary">
+        {t(name === 'amount' ? 'entry.sent' : 'entry.received')}
+      </Label>
+      <FitText size={24} tone={input[name] ? 'text' : 'secondary'}>
+        {shown(input[name] || fallback, currency)}
+      </FitText>
+    </Tappable>
+  );
+
+  return (
+    <View style={styles.display}>
+      {exchange ? (
+        <Inline role="radiogroup" aria-label={t('common.amount')}>
+          {box('amount', exchange.from.currency, '')}
+          {box(
+            'received',
+            exchange.to.currency,
+            suggestion === null ? '' : editableAmount(suggestion, exchange.to.currency, locale),
+          )}
+        </Inline>
+      ) : (
+        <FitText
+          testID="entry-amount"
+          aria-live="polite"
+          centered
+          size={46}
+          tone={input.amount ? 'text' : 'secondary'}
+        >
+          {shown(input.amount, account?.currency)}
+        </FitText>
+      )}
+      <Label
+        variant="small"
+        centered
+        tone={problem ? 'expense' : 'secondary'}
+        role={problem ? 'alert' : undefined}
+        style={styles.advice}
+      >
+        {problem ?? advice()}
+      </Label>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  display: { flexGrow: 1, justifyContent: 'center' },
+  box: {
+    flex: 1,
+    marginBottom: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  activeBox: { borderColor: palette.accent },
+  advice: { minHeight: 16 },
+}));

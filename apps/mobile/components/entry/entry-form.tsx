@@ -1,0 +1,130 @@
+import {
+  ENTRY_MODES,
+  exchangeOf,
+  isKeypadKey,
+  pressKey,
+  readEntry,
+  type EntryProblems,
+} from '@cardfold/core/entry';
+import { BLANK_TRANSACTION } from '@cardfold/core/rows';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LinkedNotesButton } from '@/components/notes/linked-notes-button';
+import { useDeleteEntry } from '@/components/transactions/use-delete-entry';
+import { Banner, IconButton, Segments } from '@/components/ui';
+import { useKeys } from '@/hooks/use-keys';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useOnce } from '@/hooks/use-once';
+import { useApp } from '@/hooks/use-store';
+import { AmountDisplay, MODE_TONES, type AmountName } from './amount-display';
+import { CategoryGrid } from './category-grid';
+import { EntryChips } from './entry-chips';
+import { EntryFrame } from './entry-frame';
+import type { EntrySeed } from './entry-seed';
+import { Keypad } from './keypad';
+import { TransferAccounts } from './transfer-accounts';
+import { useEntryInput } from './use-entry-input';
+import { useEntrySaver } from './use-entry-saver';
+
+/** The one form that adds and edits. */
+export function EntryForm({ seed }: { seed: EntrySeed }) {
+  const { t } = useTranslation();
+  const { row } = seed;
+  const entry = useEntryInput(seed);
+  const { input, context, change, setEdits } = entry;
+  const saveRow = useEntrySaver(seed);
+  const deleteRow = useDeleteEntry();
+  const leave = useLeaveGuard(entry.hasInput);
+  const once = useOnce();
+  const scope = useRef<View>(null);
+  // Chosen once, so that even a second Save could only write the same row again.
+  const [id] = useState(useApp().newId);
+  const [tried, setTried] = useState(false);
+  const [wanted, setWanted] = useState<AmountName>('amount');
+
+  const active = exchangeOf(input, context.accounts) ? wanted : 'amount';
+  const reading = readEntry(input, row ?? { ...BLANK_TRANSACTION, id, ...seed.base }, context);
+  const problems: EntryProblems = tried && !reading.ok ? reading.error : {};
+
+  const finish = (work: () => Promise<boolean>) =>
+    once(async () => {
+      const done = await work();
+      if (done) leave();
+      return done;
+    });
+  const save = () => {
+    if (reading.ok) return finish(() => saveRow(reading.value));
+    setTried(true);
+    setWanted(reading.error.received ? 'received' : 'amount');
+  };
+  // As on a calculator, the first digit replaces an amount that was already there.
+  const press = (key: string) =>
+    setEdits((edits) => ({
+      ...edits,
+      [active]: pressKey(edits[active] ?? (/[\d.,]/.test(key) ? '' : input[active]), key),
+    }));
+
+  useKeys(scope, {
+    onKey(key) {
+      if (key === 'Enter') save();
+      else if (isKeypadKey(key)) press(key);
+      else return false;
+      return true;
+    },
+    // Statements print spending with a minus. Here the type says which way the money goes.
+    onPaste: (text) => change({ [active]: text.trim().replace(/^(\D*)[-−–+]/, '$1') }),
+  });
+
+  const modes = ENTRY_MODES.filter((mode) => !row?.adjustment || mode === 'expense' || mode === 'income');
+  return (
+    <EntryFrame
+      title={t(row ? 'entry.editTitle' : 'entry.newTitle')}
+      actions={
+        row &&
+        !seed.onSaved && (
+          <>
+            <LinkedNotesButton transactionId={row.id} />
+            <IconButton
+              icon="trash-outline"
+              tone="expense"
+              label={t('entry.delete')}
+              onPress={() => finish(() => deleteRow(row))}
+            />
+          </>
+        )
+      }
+      footer={
+        <View ref={scope}>
+          <Keypad onKey={press} onSave={save} />
+        </View>
+      }
+    >
+      <Segments
+        label={t('transactions.type')}
+        options={modes.map((value) => ({ value, label: t(`entry.modes.${value}`), tone: MODE_TONES[value] }))}
+        value={input.mode}
+        onChange={(mode) => change({ mode })}
+      />
+      <AmountDisplay
+        entry={entry}
+        paid={seed.paid}
+        problems={problems}
+        active={active}
+        onActivate={setWanted}
+      />
+      <EntryChips entry={entry} problems={problems} />
+      {input.mode === 'transfer' ? (
+        <TransferAccounts entry={entry} problems={problems} />
+      ) : row?.adjustment ? (
+        <Banner tone="secondary" message={t('entry.adjustmentNote')} />
+      ) : (
+        <CategoryGrid
+          categories={entry.offered}
+          value={input.categoryId}
+          onChange={(categoryId) => change({ categoryId })}
+        />
+      )}
+    </EntryFrame>
+  );
+}

@@ -1,0 +1,1 @@
+export const LinkedNotesButton = (_: { transactionId: string }) => null;

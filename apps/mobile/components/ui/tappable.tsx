@@ -1,0 +1,56 @@
+import { selectionAsync } from 'expo-haptics';
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  onPress: () => void;
+  /** For tabs and keys. */
+  haptic?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The one pressable. It shows hover, press and the disabled state. */
+export function Tappable({ role = 'button', haptic, onPress, style, disabled, ...rest }: TappableProps) {
+  const press = () => {
+    if (haptic && Platform.OS !== 'web') selectionAsync().catch(() => undefined);
+    onPress();
+  };
+  // On the web only a button answers Space by itself.
+  const spaceKey = Platform.OS === 'web' &&
+    role !== 'button' && {
+      onKeyDown(event: KeyboardEvent) {
+        if (event.key !== ' ' || disabled) return;
+        event.preventDefault();
+        press();
+      },
+    };
+  return (
+    <Pressable
+      {...rest}
+      {...spaceKey}
+      role={role}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: { opacity: 0.95 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

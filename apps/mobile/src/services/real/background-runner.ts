@@ -1,0 +1,3 @@
+import type { BackgroundRunner } from '../background-runner';
+
+export const deviceBackgroundRunner = (): BackgroundRunner => null;

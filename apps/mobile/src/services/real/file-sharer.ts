@@ -1,0 +1,3 @@
+import type { FileSharer } from '../file-sharer';
+
+export const deviceFileSharer = (): FileSharer => null;

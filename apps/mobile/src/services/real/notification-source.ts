@@ -1,0 +1,3 @@
+import type { NotificationSource } from '../notification-source';
+
+export const deviceNotificationSource = (): NotificationSource => null;

@@ -1,0 +1,3 @@
+import type { Notifier } from '../notifier';
+
+export const deviceNotifier = (): Notifier => null;

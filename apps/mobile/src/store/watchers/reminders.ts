@@ -1,0 +1,3 @@
+import type { Watcher } from '../store';
+
+export const remindersWatcher: Watcher = {};

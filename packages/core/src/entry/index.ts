@@ -1,0 +1,4 @@
+export * from './edits.ts';
+export * from './habits.ts';
+export * from './input.ts';
+export * from './keypad.ts';
