@@ -1,3 +1,3 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const lockSlice = createSlice({ name: 'lock', initialState: {}, reducers: {} });
+export const lockSlice = createSlice({ name: 'lock', initialState: { on: false }, reducers: {} });
