@@ -1,0 +1,143 @@
+import { decimalOf, type CurrencyCode, type Minor } from '@cardfold/core/money';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Glyph, Inline, Label, Money, Tappable } from '@/components/ui';
+import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
+import { useFormats } from '@/hooks/use-formats';
+import { usePalette } from '@/hooks/use-look';
+import { ticksFor } from './axis';
+import { BarColumns, PLOT_HEIGHT } from './bar-columns';
+import { BarLabels } from './bar-labels';
+
+export interface Bar {
+  /** A few letters under the bar: "Mar". */
+  label: string;
+  /** Said in full above the chart and to a screen reader: "March 2027". */
+  name: string;
+  value: Minor;
+  tone?: Tone;
+}
+
+interface BarChartProps<Each extends Bar> {
+  /** Names the chart for a screen reader. */
+  label: string;
+  bars: readonly Each[];
+  currency: CurrencyCode;
+  tone?: Tone;
+  /** The index of the bar that is read out until the user points at another. By default the highest. */
+  marked?: number;
+  onOpen?: (bar: Each) => void;
+}
+
+const TICK_HEIGHT = 32;
+const SLIDE_FROM = 8;
+
+/** Amounts over time. Hovering, focusing or sliding a finger reads a bar out, and pressing opens it. */
+export function BarChart<Each extends Bar>({
+  label,
+  bars,
+  currency,
+  tone = 'accent',
+  marked = -1,
+  onOpen,
+}: BarChartProps<Each>) {
+  const formats = useFormats();
+  const palette = usePalette();
+  const [width, setWidth] = useState(0);
+  const [pointedName, setPointedName] = useState<string>();
+
+  const values = bars.map(({ value }) => value);
+  const ticks = ticksFor(values);
+  const compact = new Intl.NumberFormat(formats.locale, { notation: 'compact', maximumFractionDigits: 3 });
+  const pointed = bars.findIndex(({ name }) => name === pointedName);
+  const active = [pointed, marked].find((at) => at in bars) ?? values.indexOf(Math.max(...values));
+  const shown = bars[active];
+  if (!shown) return null;
+
+  const point = (at: number) => setPointedName((name) => bars[at]?.name ?? name);
+  const open = (at: number) => {
+    point(at);
+    if (bars[at]) onOpen?.(bars[at]);
+  };
+  const slide = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SLIDE_FROM, SLIDE_FROM])
+    .onUpdate(({ x }) => point(Math.floor((x / width) * bars.length)));
+  const reading = (
+    <Inline spread wrap style={styles.fill}>
+      <Label variant="detail" tone="secondary">
+        {shown.name}
+      </Label>
+      <Money minor={shown.value} currency={currency} />
+    </Inline>
+  );
+
+  return (
+    <View role="group" aria-label={label} style={styles.chart}>
+      {onOpen ? (
+        // A month's bars are narrower than a thumb, so the reading opens its bar too.
+        <Tappable testID="bar-reading" onPress={() => open(active)} style={styles.reading}>
+          {reading}
+          <Glyph icon="chevron-forward" size={18} />
+        </Tappable>
+      ) : (
+        <View style={styles.reading}>{reading}</View>
+      )}
+      <GestureHandlerRootView style={styles.body}>
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent }) => setWidth((old) => nativeEvent.layout.width || old)}
+        >
+          <GestureDetector gesture={slide} touchAction="pan-y">
+            <View testID="bars" collapsable={false}>
+              <BarColumns
+                columns={bars.map((bar) => ({
+                  value: bar.value,
+                  color: palette[bar.tone ?? tone],
+                  description: `${bar.name}: ${formats.money(bar.value, currency)}`,
+                }))}
+                ticks={ticks}
+                active={active}
+                onPoint={point}
+                onPress={open}
+              />
+            </View>
+          </GestureDetector>
+          <BarLabels labels={bars.map((bar) => bar.label)} marked={marked} width={width} />
+        </View>
+        <View aria-hidden style={styles.axis}>
+          {ticks.map((tick) => (
+            <View key={tick} style={styles.tick}>
+              <Label variant="small" tone="secondary" maxFontSizeMultiplier={1.5}>
+                {compact.format(Number(decimalOf(tick, currency))).replace('-', '−')}
+              </Label>
+            </View>
+          ))}
+        </View>
+      </GestureHandlerRootView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACE.md },
+  fill: { flex: 1, rowGap: 0 },
+  reading: {
+    minHeight: SIZE.target,
+    marginTop: -SPACE.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    borderRadius: RADIUS.tile,
+  },
+  body: { flexDirection: 'row', gap: SPACE.sm },
+  axis: {
+    height: PLOT_HEIGHT + TICK_HEIGHT,
+    marginTop: -TICK_HEIGHT / 2,
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+  },
+  tick: { height: TICK_HEIGHT, justifyContent: 'center' },
+});

@@ -1,0 +1,3 @@
+export * from './periods.ts';
+export * from './report.ts';
+export * from './shares.ts';
