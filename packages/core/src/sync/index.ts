@@ -4,5 +4,4 @@ export * from './push.ts';
 export { isBuiltInCategory, parentsOf, referencesOf } from './references.ts';
 export * from './sharing.ts';
 export * from './sign-in.ts';
-export { Visibility } from './visibility.ts';
 export * from './world.ts';

@@ -1,6 +1,6 @@
 import { decimalOf, MAX_MINOR, minorOf, sumOf } from '../money/index.ts';
 import { ApiError } from '../protocol/index.ts';
-import type { Change, Id, Transaction } from '../rows/index.ts';
+import { instalmentId, type Change, type Id, type InstalmentPlan, type Transaction } from '../rows/index.ts';
 import { contributionsTo, hasEntries } from './normalise.ts';
 import { linksOf, relink, sidesOf } from './references.ts';
 import { changeAt, Visibility } from './visibility.ts';
@@ -16,28 +16,37 @@ export function settle(before: World, draft: World, userId: Id, group: Change[])
 
 /** A pushed plan brings all its instalments, so any others are surplus. What is left must add up. */
 function settlePlans(before: World, draft: World): void {
-  const entries = new Set(draft.changed('transaction'));
-  const pushed = draft.changed('instalmentPlan').map(({ id }) => id);
-  const concerned = new Set<Id | null>(pushed);
+  const entries = draft.changed('transaction');
+  const pushedPlans = draft.changed('instalmentPlan').map(({ id }) => id);
+  const concerned = new Set<Id | null>(pushedPlans);
   for (const { id, instalmentPlanId } of entries) {
     concerned.add(instalmentPlanId).add(before.get('transaction', id)?.instalmentPlanId ?? null);
   }
   for (const planId of concerned) {
     const plan = draft.get('instalmentPlan', planId);
     if (!plan) continue;
-    const kept: Transaction[] = [];
-    for (const entry of draft.all('transaction')) {
-      if (entry.instalmentPlanId !== plan.id || entry.deleted) continue;
-      if (entries.has(entry) || !pushed.includes(plan.id)) kept.push(entry);
-      else draft.put('transaction', { ...entry, deleted: true });
+    const kept = entries.filter((entry) => entry.instalmentPlanId === plan.id && !entry.deleted);
+    for (const stored of instalmentsOf(before, plan.id)) {
+      if (draft.get('transaction', stored.id) !== stored) continue;
+      if (pushedPlans.includes(plan.id)) draft.put('transaction', { ...stored, deleted: true });
+      else kept.push(stored);
     }
-    const belongs = ({ accountId, instalmentIndex: index }: Transaction) =>
-      accountId === plan.accountId && index !== null && index >= plan.firstIndex && index <= plan.count;
-    const total = plan.deleted ? 0 : minorOf(plan.total);
-    if (!kept.every(belongs) || sumOf(kept, ({ amount }) => minorOf(amount)) !== total) {
-      throw new ApiError('brokenPlan');
-    }
+    if (!addsUp(plan, kept)) throw new ApiError('brokenPlan');
   }
+}
+
+function instalmentsOf(world: World, planId: Id): Transaction[] {
+  const length = world.get('instalmentPlan', planId)?.count ?? 0;
+  return Array.from({ length }, (_, at) => world.get('transaction', instalmentId(planId, at + 1)))
+    .filter((entry) => entry !== undefined)
+    .filter((entry) => entry.instalmentPlanId === planId && !entry.deleted);
+}
+
+function addsUp(plan: InstalmentPlan, instalments: Transaction[]): boolean {
+  const belongs = ({ accountId, instalmentIndex: index }: Transaction) =>
+    accountId === plan.accountId && index !== null && index >= plan.firstIndex && index <= plan.count;
+  const total = plan.deleted ? 0 : minorOf(plan.total);
+  return instalments.every(belongs) && sumOf(instalments, ({ amount }) => minorOf(amount)) === total;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { KINDS, type Id, type Kind, type RowOf, type RowRef } from '../rows/index.ts';
+import type { Id, Kind, RowOf, RowRef } from '../rows/index.ts';
 
 /**
  * The stored rows that a rule reads and writes: all of them, or the part of a database that the rule needs.
@@ -16,23 +16,22 @@ export class World {
   get<K extends Kind>(kind: K, id: Id | null): RowOf<K> | undefined {
     if (id === null) return undefined;
     const rows = this.rowsOf(kind);
-    return rows.has(id) ? rows.get(id) : this.base?.get(kind, id);
+    return rows?.has(id) ? rows.get(id) : this.base?.get(kind, id);
   }
 
   /** Tombstones are included. */
   all<K extends Kind>(kind: K): RowOf<K>[] {
-    const rows = this.rowsOf(kind);
-    const inherited = this.base?.all(kind).filter(({ id }) => !rows.has(id)) ?? [];
-    return inherited.concat(this.changed(kind));
+    const [rows, inherited] = [this.rowsOf(kind), this.base?.all(kind) ?? []];
+    return rows ? inherited.filter(({ id }) => !rows.has(id)).concat(this.changed(kind)) : inherited;
   }
 
   put<K extends Kind>(kind: K, row: RowOf<K>): void {
-    this.rowsOf(kind).set(row.id, row);
+    this.write(kind, row.id, row);
   }
 
   /** Leaves no tombstone. */
   remove(kind: Kind, id: Id): void {
-    this.rowsOf(kind).set(id, undefined);
+    this.write(kind, id, undefined);
   }
 
   draft(): World {
@@ -41,25 +40,27 @@ export class World {
 
   /** The rows of a kind that were put into this draft. */
   changed<K extends Kind>(kind: K): RowOf<K>[] {
-    return [...this.rowsOf(kind).values()].filter((row) => row !== undefined);
+    const rows = this.rowsOf(kind);
+    return rows ? [...rows.values()].filter((row) => row !== undefined) : [];
   }
 
   /** Every row that was put into this draft or removed from it. */
   touched(): RowRef[] {
     const refs: RowRef[] = [];
-    for (const kind of KINDS) for (const id of this.written.get(kind)?.keys() ?? []) refs.push({ kind, id });
+    for (const [kind, rows] of this.written) for (const id of rows.keys()) refs.push({ kind, id });
     return refs;
   }
 
   commit(): void {
-    for (const [kind, rows] of this.written) {
-      for (const id of rows.keys()) this.base?.rowsOf(kind).set(id, this.get(kind, id));
-    }
+    for (const [kind, rows] of this.written) for (const [id, row] of rows) this.base?.write(kind, id, row);
   }
 
   private rowsOf<K extends Kind>(kind: K) {
-    if (!this.written.has(kind)) this.written.set(kind, new Map());
-    return this.written.get(kind) as Map<Id, RowOf<K> | undefined>;
+    return this.written.get(kind) as Map<Id, RowOf<K> | undefined> | undefined;
+  }
+
+  private write(kind: Kind, id: Id, row: unknown): void {
+    this.written.set(kind, (this.written.get(kind) ?? new Map()).set(id, row));
   }
 }
 
