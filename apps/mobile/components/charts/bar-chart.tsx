@@ -45,17 +45,22 @@ export function BarChart<Each extends Bar>({
   const formats = useFormats();
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const [pointedName, setPointedName] = useState<string>();
+  // The first bar's name tells one run of bars from the next, so pointing does not carry over.
+  const run = bars[0]?.name;
+  const [pointed, setPointed] = useState({ run, at: -1 });
 
   const values = bars.map(({ value }) => value);
   const ticks = ticksFor(values);
   const compact = new Intl.NumberFormat(formats.locale, { notation: 'compact', maximumFractionDigits: 3 });
-  const pointed = bars.findIndex(({ name }) => name === pointedName);
-  const active = [pointed, marked].find((at) => at in bars) ?? values.indexOf(Math.max(...values));
+  const active =
+    [pointed.run === run ? pointed.at : -1, marked].find((at) => at in bars) ??
+    values.indexOf(Math.max(...values));
   const shown = bars[active];
   if (!shown) return null;
 
-  const point = (at: number) => setPointedName((name) => bars[at]?.name ?? name);
+  const point = (at: number) => {
+    if (at in bars && at !== active) setPointed({ run, at });
+  };
   const open = (at: number) => {
     point(at);
     if (bars[at]) onOpen?.(bars[at]);

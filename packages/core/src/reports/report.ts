@@ -3,7 +3,7 @@ import { convert, sumOf, type CurrencyCode, type Minor } from '../money/index.ts
 import type { Account, Id } from '../rows/index.ts';
 import { barPeriodsOf, periodBefore, type ReportPeriod } from './periods.ts';
 import { tallyPeriod, type Sums } from './tally.ts';
-import { splitValue, valueTallies, type ValuedTally } from './valued.ts';
+import { splitValue, totalValue, valueTallies } from './valued.ts';
 
 export interface ReportQuery {
   period: ReportPeriod;
@@ -23,14 +23,17 @@ export interface ReportLine extends Comparison {
   id: Id;
   /** False for a line that is listed only for its previous amount. */
   hasEntries: boolean;
+  /** Its part of all lines above zero. A line that refunds have emptied or outweighed has none. */
+  share: number | null;
 }
 
 /** Each list adds up to `amount`, except a day's bars, where the last one is `amount`. Lines are largest first. */
-export interface Report extends Comparison {
+export interface Report extends ReportQuery, Comparison {
   currency: CurrencyCode;
   bars: { period: ReportPeriod; amount: Minor }[];
   categories: ReportLine[];
-  accounts: ReportLine[];
+  /** `native` is the amount in the account's own currency. */
+  accounts: (ReportLine & { native: Minor })[];
   members: ReportLine[];
   /** Passes exactly the rows behind `amount`. */
   filter: EntryFilter;
@@ -40,17 +43,15 @@ export interface Report extends Comparison {
 }
 
 function linesOf(now: Sums, before: Sums): ReportLine[] {
+  const whole = sumOf(now.values(), ({ sum }) => Math.max(sum, 0));
   return [...new Set([...now.keys(), ...before.keys()])]
-    .map((id) => ({
-      id,
-      amount: now.get(id)?.sum ?? 0,
-      previous: before.get(id)?.sum ?? 0,
-      hasEntries: now.has(id),
-    }))
+    .map((id) => {
+      const amount = now.get(id)?.sum ?? 0;
+      const previous = before.get(id)?.sum ?? 0;
+      return { id, amount, previous, hasEntries: now.has(id), share: amount > 0 ? amount / whole : null };
+    })
     .sort((a, b) => +b.hasEntries - +a.hasEntries || b.amount - a.amount || b.previous - a.previous);
 }
-
-const totalOf = (valued: ValuedTally[]) => sumOf(valued, ({ value }) => value);
 
 /** Counts loaded rows only, so wait for `isLoaded(ledger, reportRange(period))`. */
 export function reportOf(
@@ -78,17 +79,23 @@ export function reportOf(
   const days = splitValue(now, 'days');
   const bars = barPeriodsOf(period).map((bar) => ({
     period: bar,
-    amount: bar.from < period.from ? totalOf(valuedIn(bar)) : (days.get(bar.from)?.sum ?? 0),
+    amount: bar.from < period.from ? totalValue(valuedIn(bar)) : (days.get(bar.from)?.sum ?? 0),
   }));
   const counted = accounts.filter((account) => !leftOut.has(account));
 
   return {
+    period,
+    side,
+    budgetId,
     currency: valuation.currency,
-    amount: totalOf(now),
-    previous: totalOf(before),
+    amount: totalValue(now),
+    previous: totalValue(before),
     bars,
     categories: lines('categories'),
-    accounts: lines('accounts'),
+    accounts: lines('accounts').map((line) => ({
+      ...line,
+      native: now.find(({ account }) => account.id === line.id)?.tally.total ?? 0,
+    })),
     members: lines('members'),
     filter: {
       type: side,

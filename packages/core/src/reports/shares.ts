@@ -8,10 +8,6 @@ export function changeOf({ amount, previous }: Comparison): { difference: Minor;
   return { difference, fraction: previous === 0 ? null : difference / Math.abs(previous) };
 }
 
-/** A part of all that is above zero. A line that refunds have emptied or outweighed has none. */
-export const shareOf = (amount: Minor, lines: readonly ReportLine[]): number | null =>
-  amount > 0 ? amount / sumOf(lines, (line) => Math.max(line.amount, 0)) : null;
-
 export interface ReportSlice {
   ids: Id[];
   amount: Minor;

@@ -1,16 +1,8 @@
-import { monthOf, shiftMonth, type Day } from '../calendar/index.ts';
-import {
-  NONE,
-  rowsIn,
-  sideOf,
-  turnoverOf,
-  type Ledger,
-  type MonthBucket,
-  type Side,
-} from '../ledger/index.ts';
+import { monthOf, type DayRange, type Month } from '../calendar/index.ts';
+import { NONE, rowsIn, sideOf, turnoverOf, type Ledger, type Side } from '../ledger/index.ts';
 import type { Minor } from '../money/index.ts';
 import type { Id, Transaction } from '../rows/index.ts';
-import type { ReportPeriod } from './periods.ts';
+import { barPeriodsOf, type ReportPeriod } from './periods.ts';
 
 /** Each sum is boxed, so that adding to it takes one look-up. */
 export type Sums = Map<string, { sum: Minor }>;
@@ -22,7 +14,8 @@ export interface Tally extends Record<Split, Sums> {
   total: Minor;
 }
 
-type Tallies = Map<Id | null, Tally>;
+/** The tally of each account that has rows on one side. */
+export type Tallies = Map<Id | null, Tally>;
 
 export function addTo(sums: Sums, key: string, amount: Minor): void {
   const box = sums.get(key);
@@ -53,36 +46,40 @@ function tallyRows(rows: readonly Transaction[], side: Side): Tallies {
   return tallies;
 }
 
-const talliedMonths: Record<Side, WeakMap<MonthBucket, Tallies>> = {
+const talliedMonths: Record<Side, WeakMap<readonly Transaction[], Tallies>> = {
   spending: new WeakMap(),
   income: new WeakMap(),
 };
 
-function tallyMonth(bucket: MonthBucket | undefined, side: Side): Tallies {
-  if (!bucket?.rows) return new Map();
-  const tallies = talliedMonths[side].get(bucket) ?? tallyRows(bucket.rows, side);
-  talliedMonths[side].set(bucket, tallies);
+/** The days of a month that lie in a range. A whole month is tallied once, and kept until it changes. */
+export function tallyMonth(ledger: Ledger, month: Month, { from, to }: DayRange, side: Side): Tallies {
+  const rows = ledger[month]?.rows ?? [];
+  const inRange = (row: Transaction | undefined) => row && row.date >= from && row.date <= to;
+  if (!inRange(rows[0]) || !inRange(rows.at(-1))) return tallyRows(rows.filter(inRange), side);
+  const tallies = talliedMonths[side].get(rows) ?? tallyRows(rows, side);
+  talliedMonths[side].set(rows, tallies);
   return tallies;
 }
 
-/** Built from whole months, each of which counts on its first day. */
-function tallyMonths(ledger: Ledger, from: Day, to: Day, side: Side): Tallies {
-  const tallies: Tallies = new Map();
-  for (let month = monthOf(from); month <= monthOf(to); month = shiftMonth(month, 1)) {
-    tallyMonth(ledger[month], side).forEach(({ total, categories, members }, accountId) => {
-      const tally = tallyFor(tallies, accountId);
+/** In the joined `days`, each month counts on its first day. */
+export function joinMonths(months: ReadonlyMap<Month, Tallies>): Tallies {
+  const joined: Tallies = new Map();
+  months.forEach((tallies, month) => {
+    const firstDay = `${month}-01`;
+    tallies.forEach(({ total, categories, members }, accountId) => {
+      const tally = tallyFor(joined, accountId);
       tally.total += total;
-      addTo(tally.days, `${month}-01`, total);
+      addTo(tally.days, firstDay, total);
       categories.forEach(({ sum }, id) => addTo(tally.categories, id, sum));
       members.forEach(({ sum }, id) => addTo(tally.members, id, sum));
     });
-  }
-  return tallies;
+  });
+  return joined;
 }
 
-/** The tally of each account that has rows on this side in the period. */
 export function tallyPeriod(ledger: Ledger, period: ReportPeriod, side: Side): Tallies {
-  if (period.unit === 'month') return tallyMonth(ledger[monthOf(period.from)], side);
-  if (period.unit === 'year') return tallyMonths(ledger, period.from, period.to, side);
-  return tallyRows(rowsIn(ledger, period), side);
+  if (period.unit === 'week') return tallyRows(rowsIn(ledger, period), side);
+  if (period.unit !== 'year') return tallyMonth(ledger, monthOf(period.from), period, side);
+  const months = barPeriodsOf(period).map(({ from }) => monthOf(from));
+  return joinMonths(new Map(months.map((month) => [month, tallyMonth(ledger, month, period, side)])));
 }

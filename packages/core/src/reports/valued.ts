@@ -1,7 +1,7 @@
 import type { Valuation } from '../ledger/index.ts';
-import { convert, MAX_MINOR, type Minor } from '../money/index.ts';
-import type { Account, Id } from '../rows/index.ts';
-import { addTo, type Split, type Sums, type Tally } from './tally.ts';
+import { convert, MAX_MINOR, sumOf, type Minor } from '../money/index.ts';
+import type { Account } from '../rows/index.ts';
+import { addTo, type Split, type Sums, type Tallies, type Tally } from './tally.ts';
 
 /** An account's tally with what it is worth in the report's currency. */
 export interface ValuedTally {
@@ -15,7 +15,7 @@ export interface ValuedTally {
 
 /** Leaves out accounts without rows, and those whose currency has no rate. */
 export function valueTallies(
-  tallies: ReadonlyMap<Id | null, Tally>,
+  tallies: Tallies,
   accounts: readonly Account[],
   { currency, rates }: Valuation,
 ): ValuedTally[] {
@@ -27,6 +27,8 @@ export function valueTallies(
     return value === null || scaled === null ? [] : { account, tally, value, rate: scaled / MAX_MINOR };
   });
 }
+
+export const totalValue = (valued: readonly ValuedTally[]): Minor => sumOf(valued, ({ value }) => value);
 
 /**
  * Parts rounded one by one would miss the total by a cent or two. So each account's running sum is rounded
