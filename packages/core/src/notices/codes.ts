@@ -4,9 +4,10 @@ import type { Scan } from './scan.ts';
 import { before, blank, cut, spansOf, type Span } from './spans.ts';
 
 const PHONE =
-  /(?<![\d+])(?:\+\d(?:[ ()-]{0,2}\d){7,13}|\(?[018](?:[ ().-]{0,2}\d){9,10}|\(?\d{3}\)?[ .-]\d{3}[.-]\d{4}|444 ?\d ?\d ?\d ?\d)(?!\d)/g;
+  /(?<![\d+])(?:\+\d(?:[ ()-]{0,2}\d){7,13}|\(?[0178](?:[ ().-]{0,2}\d){9,10}|\(?\d{3}\)?[ .-]\d{3}[.-]\d{4}|444 ?\d ?\d ?\d ?\d)(?!\d)/g;
 // Turkish bulk messages end in their carrier's number.
 const CARRIER_MARK = /\bb[0-3]\d\d\W{0,2}$/g;
+const PERCENTAGE = /(?<!\d)\d\d?[.,]\d\d? ?%/g;
 const TOKEN = new RegExp(
   `[${LETTERS}\\d]+(?:(?:-|(?<=\\d)(?:[\\s./_,•]| [-•] )(?=\\d))[${LETTERS}\\d]+)*`,
   'g',
@@ -38,7 +39,10 @@ export function isCodeLike(token: string): boolean {
 
 /** Whatever could be a code and is no sum, ending, date, time or telephone number. */
 export function findSuspects({ rest }: Scan): Span[] {
-  const text = [PHONE, CARRIER_MARK].reduce((left, pattern) => blank(left, spansOf(pattern, left)), rest);
+  const text = [PHONE, CARRIER_MARK, PERCENTAGE].reduce(
+    (left, pattern) => blank(left, spansOf(pattern, left)),
+    rest,
+  );
   return spansOf(TOKEN, text).filter(
     (span) => isCodeLike(cut(text, span)) && !labels(before(text, span), 'phone'),
   );

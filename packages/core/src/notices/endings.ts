@@ -18,12 +18,15 @@ const CANDIDATE = new RegExp(
   `(?<![\\d*•])(?:${MASKED}|(?:\\d\\.?)?\\d{4})(?!\\d|[.,]\\d\\d?(?![\\d./:]))`,
   'g',
 );
+const PRODUCT_NAME = new RegExp(`[${LETTERS}]{5}$`);
 const DESCRIPTOR = new RegExp(`[${LETTERS}]{2}$`);
 
 function holderNamed(lead: string, tail: string, masked: boolean): Ending['of'] | null {
   const label = lead.replace(/ ?[•*] ?$|\.$/, '');
   if (labels(label, 'card')) return 'card';
   if (labels(label, 'account')) return 'account';
+  // "Visa Classic4417"
+  if (PRODUCT_NAME.test(lead) && mentions(lead.slice(-30), 'card') && !masked) return 'card';
 
   const wordsAhead = opensWith(tail, 'endingAfter') ? 6 : masked ? 1 : 0;
   const ahead = tail.split(' ', wordsAhead + 1).join(' ');
@@ -40,7 +43,13 @@ function holderByShape(lead: string, written: string): Ending['of'] | null {
   if (/^[^x*•.]*x[^x*•.]*$/.test(written)) return null;
   // One star may be a shop's ("SHOP*4821") or a bullet before a code.
   if (/^\D\d/.test(written) && (DESCRIPTOR.test(lead) || /^\D\d{6}$/.test(written))) return null;
-  return /^[\d ]{0,8}[-*•x. ]+\d{4}$/.test(written) ? 'card' : 'account';
+  return /^(?:cb|mc|[\d ]{0,8})[-*•x. ]+\d{4}$/.test(written) ? 'card' : 'account';
+}
+
+/** In "ending 4821 7731" either number could be a code. */
+function hasTwin(shown: string, skeleton: string, span: Span): boolean {
+  const twin = { start: span.end + 1, end: span.end + 5 };
+  return /^ \d{4}(?![.,]?\d)/.test(after(skeleton, span)) && !isPriced(shown, skeleton, twin);
 }
 
 /** Digits are an ending only if they are masked, or the words around them say so. */
@@ -51,7 +60,7 @@ export function findEndings(shown: string, skeleton: string): Ending[] {
     const masked = /[*•x]|\.\./.test(written);
     const emphasised = written.startsWith('*') && skeleton[span.end] === '*';
     const isSum = !masked && isPriced(shown, skeleton, span);
-    if (emphasised || isSum) return [];
+    if (emphasised || isSum || hasTwin(shown, skeleton, span)) return [];
     const lead = before(skeleton, span);
     // American Express ends its cards in five digits.
     if (/^\d{5}$/.test(written) && !closesWith(lead, 'endsIn')) return [];
@@ -62,7 +71,8 @@ export function findEndings(shown: string, skeleton: string): Ending[] {
   // One label has one ending: in "card 4821 ••7731" the first number is something else.
   return endings.filter((ending, at) => {
     const next = endings[at + 1];
-    if (!next || cut(skeleton, ending) !== ending.lastDigits || next.start - ending.end > 24) return true;
+    const reach = cut(skeleton, ending) === ending.lastDigits ? 24 : 1;
+    if (!next || next.start - ending.end > reach) return true;
     return mentions(skeleton.slice(ending.end, next.start), 'card', 'account', 'to', 'from');
   });
 }

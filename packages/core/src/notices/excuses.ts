@@ -11,6 +11,7 @@ import { after, before, cut, type Span } from './spans.ts';
 export type Settled = 'byBalance' | 'byTimestamp' | 'unknown';
 
 const LONGEST_CODE = 8;
+const IN_WEB_ADDRESS = /[a-z]\.[a-z]{2,4}\/\S*$/;
 const USUAL_CODE = /^(?:\d[ -]?){6}$/;
 
 function isReference({ rest }: Scan, suspect: Span): boolean {
@@ -19,6 +20,7 @@ function isReference({ rest }: Scan, suspect: Span): boolean {
     token.split(/\s/).every((part) => digitsIn(part) > LONGEST_CODE) ||
     (/^\D{3}/.test(token) && opensWith(token, 'reference')) ||
     labels(before(rest, suspect), 'reference', 'account') ||
+    IN_WEB_ADDRESS.test(before(rest, suspect)) ||
     opensWith(after(rest, suspect), 'endingAfter')
   );
 }

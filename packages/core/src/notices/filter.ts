@@ -3,6 +3,7 @@ import { areAllExcused, type Settled } from './excuses.ts';
 import { find, mentions } from './lexicon.ts';
 import { hasTimestamp } from './moments.ts';
 import { tidy } from './normalise.ts';
+import { footerOf } from './party.ts';
 import { scan, type Scan } from './scan.ts';
 import { blank, spansOf } from './spans.ts';
 import { statesBalance } from './total.ts';
@@ -38,15 +39,22 @@ function howSettled(fields: Scan[]): Settled {
   return fields.some(({ shown }) => hasTimestamp(shown)) ? 'byTimestamp' : 'unknown';
 }
 
-function holdsCode(fields: Scan[], whole: string): boolean {
-  const verifies = mentions(whole, 'verifying');
-  if (verifies && fields.some(holdsDisguisedCode)) return true;
+const verifies = (skeleton: string): boolean => mentions(withoutLookAlikes(skeleton), 'verifying');
 
-  const hasSum = fields.some(({ sums }) => sums.length > 0);
+function holdsCode(fields: Scan[]): boolean {
+  const isVerification = fields.some((field) => verifies(field.skeleton.slice(0, footerOf(field))));
+  if (isVerification && fields.some(holdsDisguisedCode)) return true;
+
+  const isReport = !isVerification && fields.some(({ sums }) => sums.length > 0);
   const settled = howSettled(fields);
   return fields.some((field) => {
     const suspects = findSuspects(field);
-    return suspects.length > 0 && (verifies || !hasSum || !areAllExcused(field, suspects, settled));
+    const last = suspects.at(-1);
+    if (!last) return false;
+    // "Not you? Log in" casts no doubt on the numbers before it.
+    const footer = footerOf(field);
+    if (!isReport || (last.end > footer && verifies(field.skeleton.slice(footer)))) return true;
+    return !areAllExcused(field, suspects, settled);
   });
 }
 
@@ -61,6 +69,6 @@ export function filterNotice({ title, text, others = [] }: Notice): ClearedNotic
   const notice = { title: scan(tidy(title)), body: scan(tidy(text)) };
   const fields = [notice.title, notice.body, ...extras.map((extra) => scan(tidy(extra)))];
   const whole = fields.map(({ skeleton }) => withoutLookAlikes(skeleton)).join('\n');
-  const isSecret = mentions(whole, 'secret', 'secrecy', 'entering') || holdsCode(fields, whole);
+  const isSecret = mentions(whole, 'secret', 'secrecy', 'entering') || holdsCode(fields);
   return isSecret ? null : (notice as ClearedNotice);
 }

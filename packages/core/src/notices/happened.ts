@@ -11,20 +11,26 @@ export interface Evidence {
 }
 
 function isRuledOut(
-  { whole, opening }: Wording,
+  { whole, opening, strangeWords }: Wording,
   { party, hasBalance, isLedgerLine, isInInstalments }: Evidence,
 ): boolean {
   // Once the opening has said "you paid", a later "not" or "review" is about something else.
   if (mentions(mentions(opening, 'spent', 'received') ? opening : whole, 'declined', 'request')) return true;
   if (mentions(opening, 'advert') && !hasBalance && !(isLedgerLine && mentions(opening, 'done'))) return true;
+  if (/(?:^|\n)[^•|\n]*\?/.test(opening) && !hasBalance) return true;
   const isNamed = party !== undefined && party.introduced !== 'not';
   // Instalments lie ahead, but their purchase has been made.
   if (isInInstalments && isNamed) return false;
   if (mentions(opening, 'notNow')) return true;
-  if (mentions(opening, 'scheduled') && !(mentions(opening, 'done') && (isNamed || isLedgerLine)))
-    return true;
+  const isCarriedOut = mentions(opening, 'done') && (isNamed || isLedgerLine || strangeWords <= 1);
+  if (mentions(opening, 'scheduled') && !isCarriedOut) return true;
   const sumsUp = mentions(opening, 'period', 'month') && !mentions(opening, 'noParty', 'income', 'refund');
-  return sumsUp && party?.introduced !== 'surely' && !isLedgerLine && !mentions(opening, 'movement');
+  return (
+    sumsUp &&
+    party?.introduced !== 'surely' &&
+    !(isLedgerLine && party && party.weight > 0) &&
+    !mentions(opening, 'movement')
+  );
 }
 
 /** Whether money has moved. No list of adverts is complete, so a text must also read like a report. */
@@ -33,9 +39,12 @@ export function hasHappened(wording: Wording, evidence: Evidence): boolean {
   const { whole, opening, strangeWords } = wording;
   const introduced = evidence.party?.introduced ?? 'not';
   if (mentions(opening, 'done', 'toReader'))
-    return evidence.isLedgerLine || strangeWords <= (introduced === 'not' ? 2 : 5);
+    return (
+      evidence.isLedgerLine ||
+      strangeWords <= (introduced === 'not' && !mentions(opening, 'received') ? 2 : 5)
+    );
   if (evidence.isLedgerLine) return true;
   return introduced === 'surely'
-    ? strangeWords <= 2
-    : strangeWords <= 1 && !mentions(whole, 'notNow', 'scheduled');
+    ? strangeWords <= 1
+    : strangeWords <= (evidence.party ? 1 : 0) && !mentions(whole, 'notNow', 'scheduled');
 }

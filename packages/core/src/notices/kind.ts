@@ -28,7 +28,7 @@ function impliedKind(
   isLedgerLine: boolean,
 ): PaymentKind | null {
   if (closesWith(before(party.text.rest, party), 'from') && strangeWords === 0) return 'income';
-  if (party.introduced === 'surely' || (isLedgerLine && party.weight > 0)) return 'expense';
+  if (party.introduced === 'surely' || (isLedgerLine && party.weight > 2)) return 'expense';
   const isBare = sum.start === 0 && !mentions(party.text.rest, 'balance');
   const isSuggested = isBare || isLedgerLine || party.introduced === 'perhaps' || mentions(whole, 'card');
   return isSuggested && strangeWords === 0 ? 'expense' : null;

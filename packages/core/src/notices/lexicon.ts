@@ -31,13 +31,14 @@ function sourceOf(phrases: string[]): string {
       .replaceAll(GAP, `${WORD_END}(?:[^.!?\\n]|\\.(?!\\s)){1,80}?${WORD_START}`)
       .replaceAll(' ', '[\\s-]')
       .replaceAll('*', `[${LETTERS}]{0,24}`)
+      .replaceAll('@', '@{3,30}')
       .replaceAll('#', '(?<![\\d.,])\\d{1,3}(?!\\d)')
   );
 }
 
 function compile(phrases: string[]): RegExp {
   // Trying words only at letters, and counts only at digits, makes a text of digits cheap.
-  const counts = phrases.filter((phrase) => /^[#\d]/.test(phrase));
+  const counts = phrases.filter((phrase) => /^[#@\d]/.test(phrase));
   const words = `(?=[${LETTERS}])(?:${sourceOf(phrases.filter((phrase) => !counts.includes(phrase)))})`;
   return new RegExp(
     `${WORD_START}(?:${[sourceOf(counts), words].filter(Boolean).join('|')})${WORD_END}`,

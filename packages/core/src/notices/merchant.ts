@@ -13,7 +13,8 @@ export function merchantOf(party: Party): string | null {
   const written = cut(shown, party).replace(/["«»]/g, '');
   const name = /[ .]\D$/.test(written) && shown[party.end] === '.' ? `${written}.` : written;
   const hasTooMany = digitsIn(name) > MOST_DIGITS;
-  const goes = (word: string) => (hasTooMany ? digitsIn(word) > 0 : isCodeLike(skeletonOf(word)));
+  const goes = (word: string) =>
+    hasTooMany ? digitsIn(word) > 0 : skeletonOf(word).split('.').some(isCodeLike);
   // What follows a shop's number is its town, so the name ends there.
   const parts = name
     .replace(/[A-Z][a-z]{3,}(?=-\d)|[^\s*_/]+/g, (word) => (goes(word) ? '\n' : word))

@@ -37,4 +37,4 @@ export const isShortDate = (skeleton: string, figure: Span): boolean =>
 
 /** A time to the second, or beside a date: when something took place, not a deadline. */
 export const hasTimestamp = (text: string): boolean =>
-  /\d:\d\d:\d\d|\d\d[./-]\d{2,4},? \d\d:\d\d|\d:\d\d[ ;]\d\d[./-]\d\d[./-]/.test(text);
+  /\d:\d\d:\d\d|\d\d[./-]\d{2,4},? (?:\D{1,4} )?\d\d:\d\d|\d:\d\d[ ;]\d\d[./-]\d\d[./-]/.test(text);

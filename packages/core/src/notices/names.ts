@@ -53,14 +53,26 @@ function nameIn({ rest }: Scan, run: Word[]): Span[] {
   const isAllName =
     (closesWith(lead, 'at') || (isDescriptor && closesWith(lead, 'toOrFrom'))) &&
     !BEFORE_FIGURE.test(after(rest, whole)) &&
-    !mentions(cut(rest, whole), 'declined', 'noParty');
+    !mentions(cut(rest, whole), 'declined', 'noParty') &&
+    !closesWith(lead + cut(rest, spanOf(run.slice(0, 1))), 'notParty');
   if (isAllName) return [whole];
 
   const own = run.filter((word) => !word.known);
   if (!own.some((word) => /\D\D|^\D\d/.test(word.shown) && !mentions(cut(rest, word), 'month'))) return [];
   const name = spanOf(own);
+  // A word like "world" or "pay" may close a name, where punctuation follows.
+  const lastWords = rest.slice(name.end, whole.end);
+  if (
+    /^(?:[,;]|\.(?: |$)|$)/.test(after(rest, whole)) &&
+    !mentions(lastWords, 'expense', 'income', 'refund', 'movement', 'done', 'declined', 'balance', 'prose')
+  )
+    name.end = whole.end;
   const article = run.find(({ end }) => end === name.start - 1);
-  return [article && mentions(cut(rest, article), 'joiner') ? { ...name, start: article.start } : name];
+  return [
+    article && hasCapital(article.shown) && mentions(cut(rest, article), 'joiner')
+      ? { ...name, start: article.start }
+      : name,
+  ];
 }
 
 /** Everything in a text that could be somebody's name. */

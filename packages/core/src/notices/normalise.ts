@@ -15,6 +15,7 @@ export function tidy(text: string): string {
     .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[●∙⋅·]/g, '•')
+    .replaceAll('• •', '••')
     .replace(/[\u2500-\u259f]/g, '\n')
     .replace(PICTURES, ' | ')
     .replace(/[\s\u0085]+/g, (gap) => (/[\n\r\u2028\u2029]/.test(gap) ? '\n' : ' '))

@@ -15,16 +15,20 @@ export interface Party extends Span {
 
 const AFTER_FIGURE = new RegExp(`${BLANK}[\\s.,;:•|"()-]{0,3}$`);
 const SENTENCE_START = /(?:^|[.!?:|] |\n)$/;
+const PAYMENT = ['expense', 'income', 'refund', 'movement'] as const;
 const CAPITALS = /[A-ZА-Я]{3}/;
 const INFLECTED = new RegExp(`^${CASE_ENDING}`);
+const AFTER_OPENING_SUM = new RegExp(`^${BLANK}+ \\S\\S? $`);
 const BEFORE_FIGURE = new RegExp(`^[\\s.,;:•|"()-]{0,3}${BLANK}`);
 
 function introductionOf({ rest }: Scan, name: Span): Party['introduced'] {
   const lead = before(rest, name);
-  const tail = after(rest, name).replace(/^\./, '');
+  const tail = after(rest, name).replace(/^[.-]/, '');
   const marked = INFLECTED.test(tail) || opensWith(tail, 'afterName');
   if (marked || closesWith(lead, 'at') || /(?:^| )@ ?$/.test(lead)) return 'surely';
-  return closesWith(lead, 'toOrFrom') ? 'perhaps' : 'not';
+  if (!closesWith(lead, 'toOrFrom')) return 'not';
+  // "4,20 € im Café Glück" leaves no doubt.
+  return AFTER_OPENING_SUM.test(lead) && !closesWith(lead, 'from') ? 'surely' : 'perhaps';
 }
 
 /** Where a report's closing remarks begin. */
@@ -38,8 +42,9 @@ function weightOf(party: Omit<Party, 'weight'>, total: Span | undefined, balance
   const written = cut(shown, party);
   const [lead, tail] = [before(rest, party), after(rest, party)];
   const inCapitals = CAPITALS.test(written);
-  const followsPayment = closesWith(lead, 'expense', 'refund', 'movement');
-  const alone = party.introduced === 'not' && !followsPayment && !/[ */.]\D/.test(written);
+  const besidePayment =
+    closesWith(lead, ...PAYMENT) || (opensWith(tail, ...PAYMENT) && !/^ [A-ZА-Я]/.test(after(shown, party)));
+  const alone = party.introduced === 'not' && !besidePayment && !/[ */.]\D/.test(written);
   const opensSentence = SENTENCE_START.test(lead) && /^\.? [a-zà-ÿа-я]/.test(after(shown, party));
   const isSubject = opensSentence && opensWith(tail.replace(/^\./, ''), 'toReader', 'done', 'prose');
   const signs: [boolean, number][] = [
@@ -47,7 +52,7 @@ function weightOf(party: Omit<Party, 'weight'>, total: Span | undefined, balance
     [party.introduced === 'perhaps', 4],
     [isSubject && !alone, 5],
     [isSubject && alone && party.start === 0, 3],
-    [followsPayment, inCapitals ? 3 : 2],
+    [besidePayment, inCapitals ? 3 : 2],
     [inCapitals, 1],
     [!alone, 1],
     [AFTER_FIGURE.test(lead), 1],
@@ -57,8 +62,16 @@ function weightOf(party: Omit<Party, 'weight'>, total: Span | undefined, balance
     [/^["' ]{0,2}>/.test(tail), 3],
     // One word before a figure is likelier its label, and one that opens a sentence has its capital anyway.
     [alone && BEFORE_FIGURE.test(tail) && party.end <= (total?.start ?? 0), -2],
-    [alone && /^\.?[:=]/.test(tail) && (party.start > 0 || !inCapitals), -2],
+    [alone && /^\.?[:=]/.test(tail) && party.start > 0, -2],
     [alone && !inCapitals && opensSentence && !isSubject, -4],
+    [
+      alone &&
+        !inCapitals &&
+        SENTENCE_START.test(lead) &&
+        /^ ?!|^, [a-zа-я]/.test(after(shown, party)) &&
+        !mentions(tail.slice(0, 16), 'card'),
+      -4,
+    ],
     [!hasCapital(written), -1],
     [
       !written.includes(' ') &&
@@ -70,7 +83,10 @@ function weightOf(party: Omit<Party, 'weight'>, total: Span | undefined, balance
     [alone && mentions(cut(rest, party), 'reference'), -5],
     [/^\D\D?$/.test(written), -2],
     // Banks sign off after the balance.
-    [balance !== undefined && party.start > balance.end, party.introduced === 'perhaps' ? -6 : -4],
+    [
+      balance !== undefined && party.start > balance.end,
+      party.introduced === 'perhaps' && !/: ?$/.test(lead) ? -6 : -4,
+    ],
     [mentions(cut(rest, party), 'bank'), -5],
   ];
   return signs.reduce((weight, [present, worth]) => (present ? weight + worth : weight), 0);
@@ -91,13 +107,14 @@ export function partyIn(text: Scan): Party | undefined {
     .map((name) => ({ ...name, text, introduced: introductionOf(text, name) }))
     .filter((party) => party.introduced === 'surely' || !isReaders(party))
     .map((party) => ({ ...party, weight: weightOf(party, total, balance) }))
+    .filter(({ weight }) => weight > -3)
     .sort((a, b) => b.weight - a.weight || a.start - b.start)[0];
 }
 
 function partyInTitle(title: Scan, body: Scan): Party | undefined {
   const party = partyIn(title);
   if (!party) return undefined;
-  const isSentence = title.sums.length > 0 || mentions(title.rest, 'expense', 'income', 'refund', 'movement');
+  const isSentence = title.sums.length > 0 || mentions(title.rest, ...PAYMENT);
   if (isSentence && party.introduced !== 'not') return party;
   const hasNoParty =
     mentions(body.rest, 'noParty') && body.sums.slice(1).every(({ role }) => role === 'balance');
@@ -114,7 +131,7 @@ function isSomethingElse(party: Party): boolean {
   const { shown, rest, sums } = party.text;
   const written = cut(shown, party);
   // On a shared card, a purchase also names who made it: "Elena P."
-  const isBuyer = / \D\.?$/.test(written) && mentions(rest, 'expense');
+  const isBuyer = / \D\.?$/.test(written) && before(shown, party).endsWith(', ') && mentions(rest, 'expense');
   const isReward = sums.slice(1).some(({ end }) => end + 1 === party.start) && !CAPITALS.test(written);
   return party.introduced === 'not' && (isBuyer || isReward);
 }

@@ -2,7 +2,7 @@ import { findEndings, type Ending } from './endings.ts';
 import { findMoments, findShortDates, isShortDate } from './moments.ts';
 import { skeletonOf } from './normalise.ts';
 import { roleOf, type Role } from './roles.ts';
-import { blank } from './spans.ts';
+import { blank, type Span } from './spans.ts';
 import { findSums, type Sum } from './sums.ts';
 import { wordsOf, type Word } from './words.ts';
 
@@ -12,6 +12,7 @@ export interface Scan {
   skeleton: string;
   /** The skeleton with dates, times, endings and sums blanked. */
   rest: string;
+  moments: Span[];
   endings: Ending[];
   words: Word[];
   sums: (Sum & { role: Role })[];
@@ -20,13 +21,17 @@ export interface Scan {
 /** Takes a tidied text. */
 export function scan(shown: string): Scan {
   const skeleton = skeletonOf(shown);
-  const undated = blank(skeleton, findMoments(skeleton));
+  const moments = findMoments(skeleton);
+  const undated = blank(skeleton, moments);
   const endings = findEndings(shown, undated);
   const unnumbered = blank(undated, endings);
   // 25.02 is a sum only beside a currency or a word that says so.
   const found = findSums(shown, unnumbered).filter((sum) => sum.currency || !isShortDate(unnumbered, sum));
   const unpriced = blank(unnumbered, found);
   const rest = blank(unpriced, findShortDates(unpriced));
-  const sums = found.map((sum, at) => ({ ...sum, role: roleOf(rest, sum, found[at - 1], found[at + 1]) }));
-  return { shown, skeleton, rest, endings, sums, words: wordsOf(shown, rest) };
+  const sums = found.map((sum, at) => ({
+    ...sum,
+    role: roleOf(shown, rest, sum, found[at - 1], found[at + 1]),
+  }));
+  return { shown, skeleton, rest, moments, endings, sums, words: wordsOf(shown, rest) };
 }

@@ -19,10 +19,10 @@ export function spansOf(pattern: RegExp, text: string): Span[] {
 export const cut = (text: string, { start, end }: Span): string => text.slice(start, end);
 
 /** Hides spans, given in order, and keeps every position. */
-export function blank(text: string, spans: readonly Span[]): string {
+export function blank(text: string, spans: readonly Span[], filler = BLANK): string {
   let kept = '';
   for (const { start, end } of spans) {
-    kept = (kept + text.slice(kept.length, start)).padEnd(end, BLANK);
+    kept = (kept + text.slice(kept.length, start)).padEnd(end, filler);
   }
   return kept + text.slice(kept.length);
 }

@@ -15,7 +15,7 @@ const FIGURE =
   /(?<!\d)(?:[1-9]\d{0,2}(?:([ .,'])\d{3}(?:\1\d{3}){0,3}|(?:,\d\d){1,3},\d{3})(?:[.,]\d{1,3})?(?!\d)|\d+(?:[.,]\d{1,3}(?!\d))?)/g;
 const UNIT = `(?:(?<![${LETTERS}])(?:us|[acrs]|au|ca|hk|mx|nz))?\\$|[£¥֏฿₠-⃀]|(?<![${LETTERS}])[${LETTERS}]{1,8}(?![${LETTERS}])`;
 const UNIT_BEFORE = new RegExp(`(${UNIT})([.:]? ?[-+]? ?)$`);
-const UNIT_AFTER = new RegExp(`^((?:[.,]--?|[./])? ?)(${UNIT})`);
+const UNIT_AFTER = new RegExp(`^((?:[.,]--?|[./])? ?\\(?)(${UNIT})`);
 const BRAND = new RegExp(`(?<![${LETTERS}])[${LETTERS}]{1,24}\\d{1,3}(?![.,]?\\d)`, 'g');
 const DECIMALS = /[.,]\d\d?$/;
 
@@ -44,7 +44,7 @@ function placeOf(skeleton: string, span: Span): Place {
 }
 
 function mayHideCode({ figure, lead }: Place): boolean {
-  if (IMPLAUSIBLE.test(figure)) return !closesWith(lead, 'balance');
+  if (IMPLAUSIBLE.test(figure)) return !closesWith(lead, 'balance') || closesWith(lead, 'notBalance');
   // In "61 40 93 204,50" the 93 belongs with what precedes it.
   return /(?:^|\s)(\d\d?) $/.exec(lead)?.[1]?.length === figure.indexOf(' ');
 }
@@ -59,7 +59,7 @@ function withUnitAfter(shown: string, place: Place): Unsigned | null {
   const rest = tail.slice(found.length);
   const currency = currencyOf(shown.slice(place.end + gap.length, end), hasDecimals);
   const isElided = /^[a-z]'/.test(unit + rest);
-  if (!currency || isElided) return null;
+  if (!currency || isElided || (gap.endsWith('(') && !rest.startsWith(')'))) return null;
   if (hasDecimals) return { start, end, figure, currency };
 
   // French prices put the symbol where the comma would be: 12€50.

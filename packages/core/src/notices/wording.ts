@@ -1,7 +1,7 @@
 import { mentions } from './lexicon.ts';
 import { footerOf, type Party } from './party.ts';
 import type { Scan } from './scan.ts';
-import { blank, cut } from './spans.ts';
+import { after, blank, cut } from './spans.ts';
 import { hasCapital } from './words.ts';
 
 /** What a notification says in the bank's own words, as skeletons without figures, names or closing remarks. */
@@ -21,8 +21,14 @@ const QUOTED_MEMO = /["«„“][^"«»„“”]{1,80}["»“”]/g;
 function withoutName(text: Scan, party: Party | undefined, isTerse: boolean): string {
   if (party?.text !== text) return text.rest;
   const name = cut(text.shown, party);
-  const standsOut = isTerse && name.split(' ').every(hasCapital) && text.shown !== text.shown.toUpperCase();
-  const isName = party.introduced !== 'not' || (standsOut && !mentions(cut(text.rest, party), 'request'));
+  const standsOut =
+    isTerse &&
+    !/^ [a-zа-я]/.test(after(text.shown, party)) &&
+    name.split(' ').every(hasCapital) &&
+    text.shown !== text.shown.toUpperCase();
+  const isName =
+    party.introduced !== 'not' ||
+    (standsOut && !mentions(cut(text.rest, party), 'request', 'notNow', 'scheduled'));
   return isName && !mentions(cut(text.rest, party), 'declined') ? blank(text.rest, [party]) : text.rest;
 }
 
@@ -36,16 +42,18 @@ const strangeWordsIn = (text: Scan, wording: string): number =>
   ).length;
 
 export function wordingOf(title: Scan, body: Scan, sumEnd: number, party: Party | undefined): Wording {
-  const hasEnding = title.endings.length + body.endings.length > 0;
-  const heading = withoutName(title, party, hasEnding || body.words.length === 0);
-  const report = withoutName(body, party, hasEnding)
+  const isTerse = title.endings.length + body.endings.length > 0 || strangeWordsIn(body, body.rest) === 0;
+  const heading = withoutName(title, party, isTerse);
+  const report = blank(withoutName(body, party, isTerse), body.moments, '@')
     .slice(0, footerOf(body))
     .replace(QUOTED_MEMO, (memo) => (mentions(memo, 'declined') ? memo : ' '.repeat(memo.length)));
   const [restOfSentence = ''] = body.shown.slice(sumEnd).split(SENTENCE_END, 1);
-  const firstPart = report.slice(0, sumEnd + restOfSentence.length);
+  const firstPart = report.slice(0, sumEnd + restOfSentence.length + 1);
   return {
     whole: `${heading}\n${report}`,
     opening: `${heading}\n${firstPart}`,
-    strangeWords: strangeWordsIn(title, heading) + strangeWordsIn(body, firstPart),
+    strangeWords:
+      (party?.text === title && isTerse ? 0 : strangeWordsIn(title, heading)) +
+      strangeWordsIn(body, firstPart),
   };
 }

@@ -1,5 +1,5 @@
 import { currencyOf } from './currencies.ts';
-import { findWords } from './lexicon.ts';
+import { findWords, mentions } from './lexicon.ts';
 import { LETTERS } from './normalise.ts';
 import { blank, BLANK, cut, spansOf, type Span } from './spans.ts';
 import type { Topic } from './vocabulary/topics.ts';
@@ -38,9 +38,10 @@ export function wordsOf(shown: string, rest: string): Word[] {
     );
   };
   // Banks leave out the space after a full stop: "SHOP 45.Balance".
-  const parted = rest.replace(/[./]/g, (stop, at: number) =>
-    unknown.startsWith(BLANK.repeat(5), at + 1) ? ';' : stop,
-  );
+  const parted = rest
+    .replace(/[./]/g, (stop, at: number) => (unknown.startsWith(BLANK.repeat(5), at + 1) ? ';' : stop))
+    // German joins its own words to a name: "Spotify-Abo".
+    .replace(/-(?=([a-z]{3,20}))/g, (hyphen, word: string) => (mentions(word, 'afterName') ? ' ' : hyphen));
   return spansOf(WORD, parted).map((span) => ({ ...span, shown: cut(shown, span), known: isKnown(span) }));
 }
 

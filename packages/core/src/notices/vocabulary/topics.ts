@@ -2,8 +2,8 @@
  * What one language calls each thing that the rules look for, as phrases between commas.
  *
  * A phrase matches whole words, whatever their case or accents, and a space also matches a hyphen.
- * `*` is any letters, `#` a small number, ` ~ ` a gap within one sentence, `(a|b)` a choice, and `?`
- * makes the letter or bracket before it optional.
+ * `*` is any letters, `#` a small number, `@` a date, ` ~ ` a gap within one sentence, `(a|b)` a choice,
+ * and `?` makes the letter or bracket before it optional.
  */
 export interface Vocabulary {
   /** Names a password or code. Drops a text by itself. */
@@ -47,6 +47,8 @@ export interface Vocabulary {
   term: string;
   /** After either. */
   termAfter: string;
+  /** Between what has been used and the whole allowance. */
+  outOf?: string;
   /** A number of instalments. */
   instalments: string;
 
