@@ -1,5 +1,5 @@
 // `npm run dev`: a mail inbox, the API, the demo household and the web app, all on loopback.
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
 import { DEMO_LOGINS, seedDemo } from '../demo/seed.ts';
 import { runAlongside } from './children.ts';
 import { DATABASE_URL, databaseAdvice, ensureDatabase, queryOnce } from './database.ts';
@@ -59,7 +59,7 @@ if (onStandIn || !(await hasDemo())) await seedDemo(apiUrl, inbox);
 inbox.messages.length = 0;
 ready = true;
 
-const expo = fileURLToPath(import.meta.resolve('expo/bin/cli'));
+const expo = createRequire(new URL('../app/', import.meta.url)).resolve('expo/bin/cli');
 runAlongside(
   'Expo',
   ['--dns-result-order=ipv4first', expo, 'start', 'dev/app', '--localhost', '--port', String(webPort)],

@@ -13,18 +13,22 @@ const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/;
 
 function exportWithExpo() {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', ...process.argv.slice(2)], {
-    cwd: PROJECT,
-    stdio: 'inherit',
-    // The web app calls the origin that serves it, whatever address is set for the phone app.
-    env: {
-      ...process.env,
-      EXPO_PUBLIC_API_URL: undefined,
-      EXPO_NO_DOTENV: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+  execFileSync(
+    process.execPath,
+    [expo, 'export', '--platform', 'web', '--source-maps', ...process.argv.slice(2)],
+    {
+      cwd: PROJECT,
+      stdio: 'inherit',
+      // The web app calls the origin that serves it, whatever address is set for the phone app.
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_API_URL: undefined,
+        EXPO_NO_DOTENV: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
     },
-  });
+  );
 }
 
 async function addWorkerRegistration() {

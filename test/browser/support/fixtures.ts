@@ -27,11 +27,12 @@ export const test = base.extend({
   /** Where each device's clock starts, or null for the real time. It runs on, and `page.clock` moves it. */
   now: ['2027-03-10T12:00:00+01:00', { option: true }],
 
+  webRoot: [({ build }, use) => use(webRootOf(build)), { scope: 'worker' }],
   server: [
-    async ({ build, ratesFile }, use) => {
+    async ({ webRoot, ratesFile }, use) => {
       const server = await spawnServer({
         entry: join(import.meta.dirname, 'server-entry.ts'),
-        env: { WEB_ROOT: webRootOf(build), RATES_SOURCE: ratesFile },
+        env: { WEB_ROOT: webRoot, RATES_SOURCE: ratesFile },
       });
       await use(server);
       await server.stop();
