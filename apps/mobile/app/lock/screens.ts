@@ -1,3 +1,5 @@
+import { LockSettingsPage } from './lock-settings';
+
 export const lockScreens = {
-  LockSettings: { screen: () => null, linking: 'settings/lock' },
+  LockSettings: { screen: LockSettingsPage, linking: 'settings/lock' },
 };

@@ -1,3 +1,59 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Mark } from '@/components/shell/brand';
+import { CoveredContext, QuestionHost } from '@/components/ui';
+import { useApp, useAppSelector } from '@/hooks/use-store';
+import { selectLocked, selectLockOn } from '@/src/store/selectors/lock';
+import { Unlock } from './unlock';
 
-export const LockGate = ({ children }: { children: ReactNode }) => children;
+function usePrivacyScreen() {
+  const { privacyScreen } = useApp().services;
+  const wanted = useAppSelector(selectLockOn) ? privacyScreen : null;
+  useEffect(() => {
+    if (!wanted) return;
+    void wanted.raise();
+    // It fails only when the window has gone, and the window's flag with it.
+    return () => void wanted.lower().catch(() => undefined);
+  }, [wanted]);
+  return wanted !== null;
+}
+
+/**
+ * Stands in front of the whole app. What is behind it is not laid out, drawn, focused or read aloud, but it
+ * keeps running: a form keeps its input and the navigator follows links, which under `Activity` it would miss.
+ */
+export function LockGate({ children }: { children: ReactNode }) {
+  const locked = useAppSelector(selectLocked);
+  const away = useAppSelector(({ lock }) => lock.away);
+  // A phone shows the app's last frame on its return, before the app can decide anything.
+  const covered = (usePrivacyScreen() && away) || locked;
+
+  // A browser keeps the link in its address, so there nothing need be built before the first unlock.
+  const [built, setBuilt] = useState(Platform.OS !== 'web');
+  if (!built && !locked) setBuilt(true);
+
+  return (
+    <>
+      <View aria-hidden={covered} style={covered ? styles.covered : styles.app}>
+        <CoveredContext value={covered}>{built && children}</CoveredContext>
+      </View>
+      {locked ? (
+        <QuestionHost>
+          <Unlock />
+        </QuestionHost>
+      ) : (
+        covered && (
+          <View style={styles.veil}>
+            <Mark size={96} />
+          </View>
+        )
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  covered: { display: 'none' },
+  veil: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,3 @@
+import type { Biometrics } from '../biometrics';
+
+export const deviceBiometrics = (): Biometrics | null => null;

@@ -1,0 +1,3 @@
+import type { PrivacyScreen } from '../privacy-screen';
+
+export const devicePrivacyScreen = (): PrivacyScreen | null => null;
