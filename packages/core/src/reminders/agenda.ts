@@ -1,7 +1,14 @@
 import { plusDays, type Day } from '../calendar/index.ts';
 import type { Books } from '../ledger/index.ts';
 import type { Reminder } from '../rows/index.ts';
-import { openOccurrences, type Occurrence } from './occurrences.ts';
+import {
+  comingOccurrences,
+  firstOpen,
+  followedCard,
+  openOccurrences,
+  titleOf,
+  type Occurrence,
+} from './occurrences.ts';
 import { isAfter, type WallClock } from './schedule.ts';
 
 /** Where a reminder stands. Firing writes nothing, so it can't move on twice. */
@@ -13,13 +20,24 @@ export interface Standing {
 }
 
 const DAYS_OVERDUE_IN_FRONT = 7;
+export const MOST_COUNTED = 100;
 
-export function standingOf(reminder: Reminder, books: Books, today: Day, fired: WallClock): Standing {
-  const first = openOccurrences(reminder, books, today).next().value ?? null;
+function standingOf(reminder: Reminder, books: Books, today: Day, fired: WallClock): Standing {
+  const first = firstOpen(reminder, books, today);
   if (!first || isAfter(first, fired)) return { waiting: null, next: first };
-  for (const next of openOccurrences(reminder, books, today, fired.day))
-    if (isAfter(next, fired)) return { waiting: first, next };
-  return { waiting: first, next: null };
+  const next = comingOccurrences(reminder, books, today, fired).next().value ?? null;
+  return { waiting: first, next };
+}
+
+export const standingAt = (reminder: Reminder, books: Books, now: WallClock): Standing =>
+  standingOf(reminder, books, now.day, now);
+
+/** How many occurrences are waiting, counted up to `MOST_COUNTED`. */
+export function waitingCount(reminder: Reminder, books: Books, now: WallClock): number {
+  let count = 0;
+  for (const occurrence of openOccurrences(reminder, books, now.day))
+    if (isAfter(occurrence, now) || ++count === MOST_COUNTED) break;
+  return count;
 }
 
 export const activeReminders = ({ tables }: Books): Reminder[] =>
@@ -40,4 +58,26 @@ export function agendaOf(books: Books, today: Day): Occurrence[] {
     .flatMap(({ waiting, next }) => [waiting, next].filter((each) => each !== null))
     .sort(earliestFirst);
   return [...all.filter(({ day }) => day >= staleBefore), ...all.filter(({ day }) => day < staleBefore)];
+}
+
+export interface ReminderList {
+  waiting: Occurrence[];
+  coming: Occurrence[];
+  /** Finished, paused, or following a card with nothing to pay. */
+  resting: Reminder[];
+}
+
+export function reminderListOf(books: Books, now: WallClock): ReminderList {
+  const list: ReminderList = { waiting: [], coming: [], resting: [] };
+  for (const reminder of Object.values(books.tables.reminder)) {
+    if (reminder.followsStatement && !followedCard(reminder, books)) continue;
+    const { waiting, next } = reminder.active ? standingAt(reminder, books, now) : {};
+    if (waiting) list.waiting.push(waiting);
+    if (next) list.coming.push(next);
+    if (!waiting && !next) list.resting.push({ ...reminder, title: titleOf(reminder, books) });
+  }
+  list.waiting.sort(earliestFirst);
+  list.coming.sort(earliestFirst);
+  list.resting.sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
+  return list;
 }

@@ -3,7 +3,7 @@ import { billOf, isCard, periodBefore, shiftPeriod, type Card } from '../cards/i
 import type { Books } from '../ledger/index.ts';
 import { minorOf, type CurrencyCode, type Minor } from '../money/index.ts';
 import type { Id, Reminder } from '../rows/index.ts';
-import { daysFrom, startOf, type WallClock } from './schedule.ts';
+import { daysFrom, isAfter, startOf, type WallClock } from './schedule.ts';
 
 /** One time that a reminder falls due. */
 export interface Occurrence extends WallClock {
@@ -22,6 +22,10 @@ export function followedCard({ followsStatement, cardId }: Reminder, { tables }:
   const account = followsStatement && cardId !== null && tables.account[cardId];
   return account && isCard(account) ? account : null;
 }
+
+/** A card's own reminder goes by the card's present name. */
+export const titleOf = (reminder: Reminder, books: Books): string =>
+  followedCard(reminder, books)?.name ?? reminder.title;
 
 function* onSchedule(reminder: Reminder, from: Day): Generator<Occurrence, undefined> {
   const { id, kind, title, amount, currency, repeat } = reminder;
@@ -63,4 +67,18 @@ export function openOccurrences(reminder: Reminder, books: Books, today: Day, fr
   if (reminder.followsStatement) return onStatements(reminder, books, today, from);
   const unsettled = reminder.settledThrough ? plusDays(reminder.settledThrough, 1) : FIRST_DAY;
   return onSchedule(reminder, from > unsettled ? from : unsettled);
+}
+
+export const firstOpen = (reminder: Reminder, books: Books, today: Day, from?: Day): Occurrence | null =>
+  openOccurrences(reminder, books, today, from).next().value ?? null;
+
+/** The open occurrences that have yet to fire. */
+export function* comingOccurrences(
+  reminder: Reminder,
+  books: Books,
+  today: Day,
+  fired: WallClock,
+): Generator<Occurrence, undefined> {
+  for (const occurrence of openOccurrences(reminder, books, today, fired.day))
+    if (isAfter(occurrence, fired)) yield occurrence;
 }

@@ -14,6 +14,8 @@ import type { Reminder } from '../rows/index.ts';
 /** A time of day, HH:MM. Times compare as strings. */
 export type Time = string;
 
+export type Repeat = Reminder['repeat'];
+
 /** A reading of the clock on the wall, wherever the device is. */
 export interface WallClock {
   day: Day;
@@ -30,6 +32,9 @@ export const wallClockOf = (moment: Date | number): WallClock => ({
 /** In milliseconds. A time that the clocks skip in spring falls just after the change. */
 export const momentOf = ({ day, time }: WallClock): number =>
   noonOf(day).setHours(Number(time.slice(0, 2)), Number(time.slice(3, 5)), 0, 0);
+
+/** A moment with this time, for showing or picking it, on a day when no country changed its clocks. */
+export const onAPlainDay = (time: Time): number => momentOf({ day: '2024-01-10', time });
 
 export const isAfter = (a: WallClock, b: WallClock): boolean => a.day + a.time > b.day + b.time;
 
@@ -49,8 +54,11 @@ const STEPS = {
   yearly: { ...MONTHS, size: 12 },
 };
 
+export const stepBack = (day: Day, repeat: keyof typeof STEPS): Day =>
+  STEPS[repeat].plus(day, -STEPS[repeat].size);
+
 /** The days of a series, from a day on. Each is counted from the first, so the 31st returns after February. */
-export function* daysFrom(first: Day, repeat: Reminder['repeat'], from: Day): Generator<Day, undefined> {
+export function* daysFrom(first: Day, repeat: Repeat, from: Day): Generator<Day, undefined> {
   if (repeat === 'none') {
     if (first >= from) yield first;
     return;
