@@ -1,3 +1,27 @@
+import { dayOf } from '@cardfold/core/calendar';
 import type { EntrySeed } from '@/components/entry/entry-seed';
+import { approveDraft } from '@/src/store/actions/drafts';
+import { selectReview } from '@/src/store/selectors/drafts';
+import { useAppDispatch, useAppSelector } from './use-store';
 
-export const useDraftSeed = (_draftId: string | undefined): EntrySeed | null => null;
+/** What Entry opens with to approve a draft, or null if there is no such draft. */
+export function useDraftSeed(draftId: string | undefined): EntrySeed | null {
+  const dispatch = useAppDispatch();
+  const review = useAppSelector((state) => selectReview(state, draftId));
+  if (!review) return null;
+  const { draft, paid, account, categoryId } = review;
+  return {
+    input: {
+      mode: draft.kind,
+      accountId: account?.id,
+      categoryId,
+      date: dayOf(draft.postedAt),
+      note: draft.merchant ?? '',
+    },
+    base: { id: draft.id, source: 'notification' },
+    paid,
+    instalments: draft.instalments ?? undefined,
+    onSaved: (row) =>
+      dispatch(approveDraft(draft, (draft.kind !== 'expense' && row.toAccountId) || row.accountId)),
+  };
+}

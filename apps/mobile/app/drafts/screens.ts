@@ -1,4 +1,9 @@
+import { DraftFormPage } from './draft-form';
+import { DraftSettingsPage } from './draft-settings';
+import { DraftsPage } from './drafts';
+
 export const draftScreens = {
-  Drafts: { screen: () => null, linking: 'drafts' },
-  DraftSettings: { screen: () => null, linking: 'settings/drafts' },
+  Drafts: { screen: DraftsPage, linking: 'drafts' },
+  DraftForm: { screen: DraftFormPage, linking: 'drafts/:id' },
+  DraftSettings: { screen: DraftSettingsPage, linking: 'settings/drafts' },
 };
