@@ -5,13 +5,16 @@ import { expect, test } from 'vitest';
 import { onEachBackend } from './backends.ts';
 import { entangledUser } from './entangled-user.ts';
 import {
+  account,
   deleted,
   deviceOf,
   edit,
   edited,
   entry,
+  household,
   outcomeOf,
   outcomes,
+  purchase,
   refusal,
   save,
   seen,
@@ -91,5 +94,15 @@ onEachBackend((backend) => {
       await save(partner, edited(leg, { note: 'Restored' }));
     }
     expect(await outcomeOf(partner, entry(dollars, '1'))).toBe('missingReference');
+  });
+
+  test('a plan that moved to the leaver’s card takes nothing from the card that it came from', async () => {
+    const { owner, member: leaver, shared } = await household(backend, 'editor');
+    const [plan, ...rows] = purchase(shared, [1, 1, 1]);
+    const own = account();
+    await save(owner, plan, ...rows);
+    await save(leaver, own, ...purchase(own, [1, 2], { id: plan.row.id }));
+    await leaver.call('DELETE', '/account');
+    expect(await seen(owner, rows[2])).toMatchObject({ deleted: true, instalmentPlanId: null });
   });
 });

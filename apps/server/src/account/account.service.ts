@@ -30,11 +30,19 @@ async function loadWhatOthersShare(loader: WorldLoader, userId: Id, email: strin
   await loader.budgets(memberships.map(({ budgetId }) => budgetId));
   const accounts = (await loader.by('account', 'ownerId', [userId])).map(({ id }) => id);
   const categories = (await loader.by('category', 'ownerId', [userId])).map(({ id }) => id);
+  const plans = (await loader.by('instalmentPlan', 'accountId', accounts)).map(({ id }) => id);
 
-  const namesUser =
-    '"createdBy" = $1 OR "accountId" = ANY($2) OR "toAccountId" = ANY($2) OR "categoryId" = ANY($3)';
+  const namesUser = `"createdBy" = $1 OR "accountId" = ANY($2) OR "toAccountId" = ANY($2)
+    OR "categoryId" = ANY($3) OR "instalmentPlanId" = ANY($4)`;
   const hasOthersSide = '"accountId" <> ALL($2) OR "toAccountId" <> ALL($2)';
-  await loader.where('transaction', `(${namesUser}) AND (${hasOthersSide})`, userId, accounts, categories);
+  await loader.where(
+    'transaction',
+    `(${namesUser}) AND (${hasOthersSide})`,
+    userId,
+    accounts,
+    categories,
+    plans,
+  );
 
   await loader.by('account', 'payFromAccountId', accounts);
   await loader.by('reminder', 'accountId', accounts);

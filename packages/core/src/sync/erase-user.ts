@@ -27,6 +27,10 @@ export function eraseUser(write: Write): void {
     if (entry.createdBy === userId) kept = { ...kept, createdBy: null };
     if (world.get('category', entry.categoryId)?.ownerId === userId)
       kept = { ...kept, categoryId: keptCategoryOf(entry) };
+    // A plan that moved to one of their cards can have left tombstones on someone else's.
+    if (isTheirs(world.get('instalmentPlan', entry.instalmentPlanId)?.accountId ?? null)) {
+      kept = { ...kept, instalmentPlanId: null, instalmentIndex: null };
+    }
     if (kept !== entry) world.put('transaction', kept);
   }
   for (const plan of world.all('instalmentPlan')) {
