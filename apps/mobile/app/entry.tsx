@@ -1,3 +1,4 @@
+import { purchaseOf } from '@cardfold/core/cards';
 import { mayEditEntry } from '@cardfold/core/entry';
 import { findTransaction, isLoaded } from '@cardfold/core/ledger';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
@@ -12,7 +13,7 @@ import { useDraftSeed } from '@/hooks/use-draft-seed';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { discardRefused } from '@/src/store/actions/edits';
 import {
-  selectLedger,
+  selectBooks,
   selectRefusedGroups,
   selectRoles,
   selectWritableAccounts,
@@ -23,16 +24,17 @@ type EntryParams = {
   id?: string;
   /** The account of a new entry. */
   accountId?: string;
+  opens?: EntrySeed['opens'];
   draftId?: string;
   /** The refused edit that this entry replaces. */
   refusedId?: string;
 };
 
 /** Null while what the address names is not on this device. */
-function useSeed({ id, accountId, draftId, refusedId }: EntryParams): EntrySeed | null {
+function useSeed({ id, accountId, opens, draftId, refusedId }: EntryParams): EntrySeed | null {
   const dispatch = useAppDispatch();
   const draft = useDraftSeed(draftId);
-  const ledger = useAppSelector((state) => (id ? selectLedger(state) : null));
+  const books = useAppSelector((state) => (id ? selectBooks(state) : null));
   const refused = useAppSelector(
     (state) => selectRefusedGroups(state).find((group) => group.id === refusedId)?.changes[0],
   );
@@ -43,9 +45,12 @@ function useSeed({ id, accountId, draftId, refusedId }: EntryParams): EntrySeed 
       ? { row: refused.row, onSaved: () => dispatch(discardRefused(refusedId)) }
       : null;
   }
-  if (!id || !ledger) return { input: { accountId } };
-  const row = findTransaction(ledger, id);
-  return row ? { row } : null;
+  if (!id || !books) return { input: { accountId }, opens };
+  const row = findTransaction(books.ledger, id);
+  if (!row?.instalmentPlanId) return row ? { row } : null;
+  const plan = books.tables.instalmentPlan[row.instalmentPlanId];
+  const purchase = plan && purchaseOf(plan, books.ledger);
+  return purchase ? { row, purchase } : null;
 }
 
 function Entry(params: EntryParams) {

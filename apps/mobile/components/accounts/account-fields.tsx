@@ -1,9 +1,11 @@
+import { hasCardNumber } from '@cardfold/core/accounts';
 import { hasTransactions } from '@cardfold/core/ledger';
 import { ACCOUNT_TYPES, type Account } from '@cardfold/core/rows';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CardFields, OptionalCardFields } from '@/components/cards/card-fields';
 import { FormCurrency } from '@/components/settings/currency-chooser';
-import { FieldFrame, FormText, Inline, Pill } from '@/components/ui';
+import { Caption, FieldFrame, FormText, Inline, Pill } from '@/components/ui';
 import { SIGNED_KEYBOARD } from '@/constants/keyboards';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectLedger } from '@/src/store/selectors/books';
@@ -51,15 +53,34 @@ export function AccountFields({
         name="currency"
         fixedBecause={inUse ? t('accounts.currencyFixed') : undefined}
       />
-      <FormText
-        control={control}
-        name="openingBalance"
-        label={t(type === 'credit' ? 'accounts.owedNow' : 'accounts.openingBalance')}
-        placeholder="0"
-        suffix={currency}
-        keyboardType={SIGNED_KEYBOARD}
-      />
+      {type === 'credit' ? (
+        <CardFields control={control} account={account} />
+      ) : (
+        <FormText
+          control={control}
+          name="openingBalance"
+          label={t('accounts.openingBalance')}
+          placeholder="0"
+          suffix={currency}
+          keyboardType={SIGNED_KEYBOARD}
+        />
+      )}
       <SwatchPicker value={color} onChange={(chosen) => setValue('color', chosen, EDITED)} />
+      {hasCardNumber(type) && (
+        <>
+          <Caption role="heading" aria-level={2}>
+            {t('accounts.optional')}
+          </Caption>
+          <FormText
+            control={control}
+            name="last4"
+            label={t('accounts.last4')}
+            hint={t('accounts.last4Hint')}
+            keyboardType="number-pad"
+          />
+        </>
+      )}
+      {type === 'credit' && <OptionalCardFields control={control} account={account} />}
     </>
   );
 }

@@ -1,8 +1,10 @@
+import { isCard } from '@cardfold/core/cards';
 import type { Holding } from '@cardfold/core/ledger';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CardStanding } from '@/components/cards/card-standing';
 import { ListItem, ListSurface, Money, Section } from '@/components/ui';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectOverview } from '@/src/store/selectors/books';
@@ -29,7 +31,9 @@ const HoldingItem = memo(function HoldingItem({ account, balance, value }: Holdi
         </View>
       }
       onPress={() => navigation.navigate('Account', { id: account.id })}
-    />
+    >
+      {isCard(account) && (!account.archived || balance !== 0) && <CardStanding card={account} />}
+    </ListItem>
   );
 });
 

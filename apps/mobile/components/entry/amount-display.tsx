@@ -10,10 +10,12 @@ import {
 import { editableAmount, type CurrencyCode } from '@cardfold/core/money';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCardWords } from '@/components/cards/use-card-words';
 import { FitText, Inline, Label, Tappable, useProblemText } from '@/components/ui';
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { themedStyles } from '@/hooks/use-look';
+import { CardHint } from './card-hint';
 import type { EntrySeed } from './entry-seed';
 import type { EntryState } from './use-entry-input';
 
@@ -35,14 +37,10 @@ interface AmountDisplayProps {
   onActivate: (name: AmountName) => void;
 }
 
-/** The large amount, or for a transfer between currencies both amounts, with one line of advice below. */
-export function AmountDisplay({
-  entry: { input, account, context },
-  paid,
-  problems,
-  active,
-  onActivate,
-}: AmountDisplayProps) {
+/** The large amount, or for a transfer between currencies both amounts, with advice below. */
+export function AmountDisplay({ entry, paid, problems, active, onActivate }: AmountDisplayProps) {
+  const { input, account, context, card, written } = entry;
+  const { schedule } = useCardWords();
   const { t } = useTranslation();
   const styles = useStyles();
   const { money, locale } = useFormats();
@@ -56,10 +54,14 @@ export function AmountDisplay({
       ? money(0, currency).replace(/0([.,]0+)?/, readable(typed) || '0')
       : typed || '0';
 
+  const preview = card && input.instalments > 1 && written.length > 0 && schedule(card, written);
+
   function advice() {
     const currency = (active === 'received' ? exchange?.to : account)?.currency;
     const total = currency && isSum(input[active]) && totalOf(input[active], currency, locale);
     if (currency && total && total.ok) return `= ${money(total.value, currency)}`;
+    if (preview) return preview;
+    if (input.firstIndex > 1) return t('plans.typeOne');
     if (paid && paid.currency !== currency)
       return t('entry.billedAmount', { paid: money(paid.minor, paid.currency), currency });
     return suggestion === null ? '' : t('entry.suggestedByRate');
@@ -81,6 +83,7 @@ export function AmountDisplay({
     </Tappable>
   );
 
+  const line = problem ?? advice();
   return (
     <View style={styles.display}>
       {exchange ? (
@@ -103,15 +106,18 @@ export function AmountDisplay({
           {shown(input.amount, account?.currency)}
         </FitText>
       )}
-      <Label
-        variant="small"
-        centered
-        tone={problem ? 'expense' : 'secondary'}
-        role={problem ? 'alert' : undefined}
-        style={styles.advice}
-      >
-        {problem ?? advice()}
-      </Label>
+      {(line !== '' || !card) && (
+        <Label
+          variant="small"
+          centered
+          tone={problem ? 'expense' : line === preview ? 'accent' : 'secondary'}
+          role={problem ? 'alert' : undefined}
+          style={styles.advice}
+        >
+          {line}
+        </Label>
+      )}
+      {card && <CardHint card={card} entry={entry} />}
     </View>
   );
 }

@@ -6,22 +6,29 @@ import { DayPicker, Inline, Label, Pill, useProblemText } from '@/components/ui'
 import { swatchOf } from '@/constants/theme';
 import { useDayName } from '@/hooks/use-day-name';
 import { AccountChooser } from './account-chooser';
+import type { EntrySeed } from './entry-seed';
+import { InstalmentsPanel } from './instalments-panel';
 import { NotePanel } from './note-panel';
 import type { EntryState } from './use-entry-input';
 
 export function EntryChips({
-  entry: { input, account, change },
+  entry,
+  opens,
   problems,
 }: {
   entry: EntryState;
+  opens: EntrySeed['opens'];
   problems: EntryProblems;
 }) {
+  const { input, account, maySplit, change } = entry;
   const { t } = useTranslation();
   const date = useDayName()(input.date);
   const problem = useProblemText()(problems.accountId ?? problems.note);
-  const [open, setOpen] = useState<'account' | 'date' | 'note' | null>(null);
+  const [open, setOpen] = useState<'account' | 'date' | 'instalments' | 'note' | null>(opens ?? null);
   const close = () => setOpen(null);
   const accountName = account?.name ?? t('common.choose');
+  const { instalments, firstIndex } = input;
+  const split = firstIndex > 1 ? `${firstIndex}/${instalments}` : `${instalments}×`;
 
   return (
     <>
@@ -41,10 +48,20 @@ export function EntryChips({
           aria-label={`${t('common.date')}: ${date}`}
           onPress={() => setOpen('date')}
         />
+        {maySplit && (
+          <Pill
+            icon="layers-outline"
+            label={split}
+            aria-label={`${t('plans.instalments')}: ${split}`}
+            active={instalments > 1}
+            onPress={() => setOpen('instalments')}
+          />
+        )}
         <Pill
-          icon="create-outline"
-          label={input.note || t('entry.note')}
-          aria-label={input.note ? `${t('entry.note')}: ${input.note}` : undefined}
+          icon={maySplit && input.note ? 'create' : 'create-outline'}
+          // Four named chips don't fit a phone's width.
+          label={maySplit ? undefined : input.note || t('entry.note')}
+          aria-label={input.note ? `${t('entry.note')}: ${input.note}` : t('entry.note')}
           active={input.note !== ''}
           onPress={() => setOpen('note')}
           style={styles.shrinksFirst}
@@ -71,6 +88,7 @@ export function EntryChips({
           onClose={close}
         />
       )}
+      {open === 'instalments' && maySplit && <InstalmentsPanel entry={entry} onClose={close} />}
       {open === 'note' && (
         <NotePanel value={input.note} onChange={(note) => change({ note })} onClose={close} />
       )}

@@ -1,12 +1,5 @@
-import {
-  ENTRY_MODES,
-  exchangeOf,
-  isKeypadKey,
-  pressKey,
-  readEntry,
-  type EntryProblems,
-} from '@cardfold/core/entry';
-import { BLANK_TRANSACTION } from '@cardfold/core/rows';
+import { instalmentLabel } from '@cardfold/core/cards';
+import { ENTRY_MODES, exchangeOf, isKeypadKey, pressKey, type EntryProblems } from '@cardfold/core/entry';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +9,6 @@ import { Banner, IconButton, Segments } from '@/components/ui';
 import { useKeys } from '@/hooks/use-keys';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOnce } from '@/hooks/use-once';
-import { useApp } from '@/hooks/use-store';
 import { AmountDisplay, MODE_TONES, type AmountName } from './amount-display';
 import { CategoryGrid } from './category-grid';
 import { EntryChips } from './entry-chips';
@@ -30,21 +22,18 @@ import { useEntrySaver } from './use-entry-saver';
 /** The one form that adds and edits. */
 export function EntryForm({ seed }: { seed: EntrySeed }) {
   const { t } = useTranslation();
-  const { row } = seed;
+  const { row, purchase } = seed;
   const entry = useEntryInput(seed);
-  const { input, context, change, setEdits } = entry;
-  const saveRow = useEntrySaver(seed);
+  const { input, context, reading, change, setEdits } = entry;
+  const saveEdit = useEntrySaver(seed, entry);
   const deleteRow = useDeleteEntry();
   const leave = useLeaveGuard(entry.hasInput);
   const once = useOnce();
   const scope = useRef<View>(null);
-  // Chosen once, so that even a second Save could only write the same row again.
-  const [id] = useState(useApp().newId);
   const [tried, setTried] = useState(false);
   const [wanted, setWanted] = useState<AmountName>('amount');
 
   const active = exchangeOf(input, context.accounts) ? wanted : 'amount';
-  const reading = readEntry(input, row ?? { ...BLANK_TRANSACTION, id, ...seed.base }, context);
   const problems: EntryProblems = tried && !reading.ok ? reading.error : {};
 
   const finish = (work: () => Promise<boolean>) =>
@@ -54,7 +43,7 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
       return done;
     });
   const save = () => {
-    if (reading.ok) return finish(() => saveRow(reading.value));
+    if (reading.ok) return finish(() => saveEdit(reading.value));
     setTried(true);
     setWanted(reading.error.received ? 'received' : 'amount');
   };
@@ -79,7 +68,7 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
   const modes = ENTRY_MODES.filter((mode) => !row?.adjustment || mode === 'expense' || mode === 'income');
   return (
     <EntryFrame
-      title={t(row ? 'entry.editTitle' : 'entry.newTitle')}
+      title={t(purchase ? 'plans.edit' : row ? 'entry.editTitle' : 'entry.newTitle')}
       actions={
         row &&
         !seed.onSaved && (
@@ -88,7 +77,7 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
             <IconButton
               icon="trash-outline"
               tone="expense"
-              label={t('entry.delete')}
+              label={t(purchase ? 'plans.delete' : 'entry.delete')}
               onPress={() => finish(() => deleteRow(row))}
             />
           </>
@@ -100,12 +89,23 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
         </View>
       }
     >
-      <Segments
-        label={t('transactions.type')}
-        options={modes.map((value) => ({ value, label: t(`entry.modes.${value}`), tone: MODE_TONES[value] }))}
-        value={input.mode}
-        onChange={(mode) => change({ mode })}
-      />
+      {row && purchase ? (
+        <Banner
+          icon="layers"
+          message={t('plans.actsOnAll', { label: instalmentLabel(purchase.plan, row) })}
+        />
+      ) : (
+        <Segments
+          label={t('transactions.type')}
+          options={modes.map((value) => ({
+            value,
+            label: t(`entry.modes.${value}`),
+            tone: MODE_TONES[value],
+          }))}
+          value={input.mode}
+          onChange={(mode) => change({ mode })}
+        />
+      )}
       <AmountDisplay
         entry={entry}
         paid={seed.paid}
@@ -113,7 +113,7 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
         active={active}
         onActivate={setWanted}
       />
-      <EntryChips entry={entry} problems={problems} />
+      <EntryChips opens={seed.opens} entry={entry} problems={problems} />
       {input.mode === 'transfer' ? (
         <TransferAccounts entry={entry} problems={problems} />
       ) : row?.adjustment ? (

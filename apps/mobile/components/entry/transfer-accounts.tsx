@@ -38,11 +38,10 @@ export function TransferAccounts({
           return (
             <ListItem
               key={end}
-              aria-label={`${t(ENDS[end])}: ${name}`}
               icon="help"
               leading={account && <AccountTile account={account} size={40} />}
-              title={name}
-              detail={t(ENDS[end])}
+              title={t(ENDS[end])}
+              detail={name}
               onPress={() => setOpen(end)}
             />
           );

@@ -1,14 +1,22 @@
 import {
   categoryKindOf,
+  chargedCard,
+  entryEditOf,
   inputOf,
   likeliestCategory,
   offeredCategories,
+  purchaseInputOf,
+  readEntry,
   recentEntries,
+  rowsWritten,
   usualAccount,
   type EntryContext,
   type EntryInput,
+  type Stored,
 } from '@cardfold/core/entry';
+import { findTransaction } from '@cardfold/core/ledger';
 import { editableAmount } from '@cardfold/core/money';
+import { BLANK_TRANSACTION } from '@cardfold/core/rows';
 import { useState } from 'react';
 import { useCategories } from '@/hooks/use-categories';
 import { useApp, useAppSelector } from '@/hooks/use-store';
@@ -17,8 +25,8 @@ import { selectLocale, selectRates, selectToday } from '@/src/store/selectors/us
 import type { EntrySeed } from './entry-seed';
 
 /** The form's values. Whatever the user has not chosen is a guess, which follows what they do choose. */
-export function useEntryInput({ row, input: given, paid }: EntrySeed) {
-  const { store } = useApp();
+export function useEntryInput({ row, purchase, input: given, base, paid, instalments }: EntrySeed) {
+  const { store, newId } = useApp();
   const today = useAppSelector(selectToday);
   const writable = useAppSelector(selectWritableAccounts);
   const categories = useCategories().all;
@@ -29,9 +37,16 @@ export function useEntryInput({ row, input: given, paid }: EntrySeed) {
   };
   const [recent] = useState(() => recentEntries(selectBooks(store.getState()), today));
   const [opening] = useState((): Partial<EntryInput> => {
-    if (row) return inputOf(row, context);
-    return { ...given, accountId: writable.find(({ id }) => id === given?.accountId)?.id };
+    if (row) return purchase ? purchaseInputOf(row, purchase, context) : inputOf(row, context);
+    return { instalments, ...given, accountId: writable.find(({ id }) => id === given?.accountId)?.id };
   });
+  // A row that the server refused is being edited too, but is not the one in the ledger.
+  const [stored] = useState((): Stored => {
+    const single = row && !purchase && findTransaction(selectBooks(store.getState()).ledger, row.id);
+    return purchase ?? { rows: single ? [single] : [] };
+  });
+  // Chosen once, so that even a second Save could only write the same rows again.
+  const [freshId] = useState(newId);
   const [edits, setEdits] = useState<Partial<EntryInput>>({});
 
   const chosen = { ...opening, ...edits };
@@ -44,6 +59,9 @@ export function useEntryInput({ row, input: given, paid }: EntrySeed) {
   const offered = offeredCategories(categories, kind, opening.categoryId);
   const categoryFits =
     chosen.categoryId === null ? mode === opening.mode : offered.some(({ id }) => id === chosen.categoryId);
+  const card = row?.adjustment ? null : chargedCard({ mode, accountId }, context.accounts);
+  const maySplit = card !== null && mode === 'expense';
+  const count = maySplit ? (chosen.instalments ?? 1) : 1;
 
   const input: EntryInput = {
     mode,
@@ -58,14 +76,27 @@ export function useEntryInput({ row, input: given, paid }: EntrySeed) {
     categoryId: categoryFits ? (chosen.categoryId ?? null) : likeliestCategory(recent, offered, accountId),
     date: chosen.date ?? today,
     note: chosen.note ?? '',
+    instalments: count,
+    firstIndex: Math.min(chosen.firstIndex ?? 1, count),
   };
+  const single = readEntry(
+    input,
+    row && !purchase ? row : { ...BLANK_TRANSACTION, id: freshId, ...base },
+    context,
+  );
+  const reading = single.ok ? entryEditOf(single.value, input, stored, context.accounts, today) : single;
 
   return {
     input,
     account,
     offered,
     context,
-    edits,
+    card,
+    maySplit,
+    stored,
+    reading,
+    /** The rows that Save would write, keeping a purchase's past where it can. */
+    written: reading.ok ? rowsWritten(reading.value.futureOnly ?? reading.value.changes) : [],
     /** Whether closing would lose something. A new entry's taps alone are not worth a question. */
     hasInput: row ? Object.keys(edits).length > 0 : Boolean(edits.amount || edits.note),
     change: (edit: Partial<EntryInput>) => setEdits((earlier) => ({ ...earlier, ...edit })),

@@ -1,37 +1,79 @@
-import { openingCorrections } from '@cardfold/core/entry';
-import { put, type Transaction } from '@cardfold/core/rows';
+import {
+  notesFollowing,
+  openingCorrections,
+  rowsWritten,
+  wholePlanCorrection,
+  type EntryEdit,
+} from '@cardfold/core/entry';
+import type { Change } from '@cardfold/core/rows';
 import { useTranslation } from 'react-i18next';
+import { useCardWords } from '@/components/cards/use-card-words';
 import { useAsk } from '@/components/ui';
 import { useAttempt, useSave } from '@/hooks/use-save';
 import { useApp } from '@/hooks/use-store';
-import { selectBooks } from '@/src/store/selectors/books';
+import { selectBooks, selectTables } from '@/src/store/selectors/books';
 import type { EntrySeed } from './entry-seed';
+import type { EntryState } from './use-entry-input';
 
-/** Saves a finished row, first asking about one that is older than its account. Tells whether it was saved. */
-export function useEntrySaver({ row: replaced, onSaved }: EntrySeed) {
+/** Saves a finished entry, first asking what only the user can know. Tells whether it was saved. */
+export function useEntrySaver({ row: opened, onSaved }: EntrySeed, { card, stored }: EntryState) {
   const { t } = useTranslation();
   const { store } = useApp();
+  const { amounts } = useCardWords();
   const ask = useAsk();
   const save = useSave();
   const attempt = useAttempt();
 
-  return async (row: Transaction): Promise<boolean> => {
-    const { tables, userId } = selectBooks(store.getState());
-    const corrections = openingCorrections([row], replaced ? [replaced] : [], tables.account, userId);
-    const included =
-      corrections.length > 0 &&
-      (await ask({
-        title: t('entry.earlyTitle'),
-        message: t('entry.earlyMessage'),
-        choices: [
-          { value: true, label: t('entry.earlyIncluded') },
-          { value: false, label: t('entry.earlyNotIncluded') },
-        ],
-      }));
-    if (included === null) return false;
+  /** A purchase's past instalments are never rewritten unasked. */
+  async function chooseReach({ changes, futureOnly, mustReplace }: EntryEdit): Promise<Change[] | null> {
+    const replace = { value: changes, label: t('plans.replace') };
+    if (mustReplace)
+      return ask({
+        title: t('plans.replaceTitle'),
+        message: t(`plans.reasons.${mustReplace}`),
+        choices: [replace],
+      });
+    if (!futureOnly || !card) return changes;
+    return ask({
+      title: t('plans.reachTitle'),
+      message: t('plans.reachMessage', {
+        future: amounts(card, rowsWritten(futureOnly)),
+        whole: amounts(card, rowsWritten(changes)),
+      }),
+      choices: [{ value: futureOnly, label: t('plans.futureOnly') }, replace],
+    });
+  }
 
-    const saved = await save([put('transaction', row), ...(included ? corrections : [])], t('entry.saved'));
-    if (saved && onSaved) await attempt(onSaved(row));
+  async function chooseCorrections(changes: Change[]): Promise<Change[] | null> {
+    const { tables, userId } = selectBooks(store.getState());
+    const rows = rowsWritten(changes);
+    const early = openingCorrections(rows, stored.rows, tables.account, userId);
+    const whole = card && !opened ? wholePlanCorrection(rows, card, userId) : [];
+    const ofPlan = whole.length > 0;
+    const included = [
+      { value: whole, label: t('plans.openingWhole') },
+      { value: early, label: t(ofPlan ? 'plans.openingPast' : 'entry.earlyIncluded') },
+    ].filter(({ value }) => value.length > 0);
+    if (included.length === 0) return [];
+    return ask<Change[]>({
+      title: t(ofPlan ? 'plans.openingTitle' : 'entry.earlyTitle'),
+      message: t(ofPlan ? 'plans.openingMessage' : 'entry.earlyMessage'),
+      choices: [
+        ...included,
+        { value: [], label: t(ofPlan ? 'plans.openingNone' : 'entry.earlyNotIncluded') },
+      ],
+    });
+  }
+
+  return async (edit: EntryEdit): Promise<boolean> => {
+    const changes = await chooseReach(edit);
+    const corrections = changes && (await chooseCorrections(changes));
+    if (!changes || !corrections) return false;
+
+    const notes = notesFollowing(changes, selectTables(store.getState()).note);
+    const saved = await save([...changes, ...corrections, ...notes], t('entry.saved'));
+    const [first] = rowsWritten(changes);
+    if (saved && onSaved && first) await attempt(onSaved(first));
     return saved;
   };
 }

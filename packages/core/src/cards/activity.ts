@@ -3,16 +3,24 @@ import { bucketsIn, effectOn, type Ledger, type MonthBucket } from '../ledger/in
 import type { Minor } from '../money/index.ts';
 import type { Id, Transaction } from '../rows/index.ts';
 
-const picked = new WeakMap<MonthBucket, Map<Id, Transaction[]>>();
-
-function rowsOfBucket(cardId: Id, bucket: MonthBucket): Transaction[] {
-  const byCard = picked.get(bucket) ?? new Map<Id, Transaction[]>();
-  const rows =
-    byCard.get(cardId) ??
-    (bucket.rows ?? []).filter((row) => row.accountId === cardId || row.toAccountId === cardId);
-  picked.set(bucket, byCard.set(cardId, rows));
-  return rows;
+/** Keeps results for as long as the bucket or ledger that they came from, which never changes. */
+function memory<Value>() {
+  const sources = new WeakMap<object, Map<string, Value>>();
+  return (source: object, key: string, work: () => Value): Value => {
+    const known = sources.get(source) ?? new Map<string, Value>();
+    const value = known.get(key) ?? work();
+    sources.set(source, known.set(key, value));
+    return value;
+  };
 }
+
+const recallRows = memory<Transaction[]>();
+const recallMovement = memory<Movement>();
+
+const rowsOfBucket = (cardId: Id, bucket: MonthBucket) =>
+  recallRows(bucket, cardId, () =>
+    (bucket.rows ?? []).filter((row) => row.accountId === cardId || row.toAccountId === cardId),
+  );
 
 /** A card's loaded rows in a range, newest first. */
 export const cardRows = (cardId: Id, ledger: Ledger, { from, to }: Partial<DayRange> = {}): Transaction[] =>
@@ -27,7 +35,10 @@ interface Movement {
 }
 
 /** Everything dated up to a day. It reads the rows of that day's month only, and totals for the rest. */
-export function movementThrough(cardId: Id, ledger: Ledger, day: Day): Movement {
+export const movementThrough = (cardId: Id, ledger: Ledger, day: Day): Movement =>
+  recallMovement(ledger, `${cardId} ${day}`, () => addUpThrough(cardId, ledger, day));
+
+function addUpThrough(cardId: Id, ledger: Ledger, day: Day): Movement {
   const lastMonth = monthOf(day);
   const movement = { charged: 0, received: 0 };
   for (const month in ledger) {

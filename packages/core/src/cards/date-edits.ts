@@ -51,7 +51,7 @@ function movesWhere(cycle: Cycle, keep: (month: Month) => boolean): Card['movedD
 }
 
 /** The days to which a month's closing can move: between its neighbours, moved or not. */
-export function closingRange(cycle: Cycle, month: Month): DayRange {
+function closingRange(cycle: Cycle, month: Month): DayRange {
   const closings = (by: number): [Day, Day] => {
     const neighbour = shiftMonth(month, by);
     const [usual, actual] = [usualDates(cycle, neighbour).closes, periodOf(cycle, neighbour).closes];
@@ -61,7 +61,7 @@ export function closingRange(cycle: Cycle, month: Month): DayRange {
 }
 
 /** The days to which a month's due date can move: after its closing and before the next due date. */
-export const dueRange = (cycle: Cycle, month: Month, closes: Day): DayRange => ({
+const dueRange = (cycle: Cycle, month: Month, closes: Day): DayRange => ({
   from: plusDays(closes, 1),
   to: plusDays(periodOf(cycle, shiftMonth(month, 1)).due, -1),
 });

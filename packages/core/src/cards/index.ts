@@ -2,6 +2,7 @@ export * from './card.ts';
 export * from './date-edits.ts';
 export { runningTerms, scheduleOf, type Instalment, type Terms, type TermsProblem } from './instalments.ts';
 export { openedOnOf, openingDebtOf, withoutInOpening } from './opening.ts';
+export * from './forms.ts';
 export * from './payments.ts';
 export {
   movedDatesOf,
@@ -22,7 +23,16 @@ export {
   type AbsorbProblem,
   type PlanDetails,
 } from './plan-edits.ts';
-export { instalmentLabel, purchaseOf, runningPlans, type Purchase, type RunningPlan } from './plans.ts';
+export {
+  equalRuns,
+  instalmentLabel,
+  progressOf,
+  purchaseOf,
+  runningPlans,
+  sumOfRows,
+  type Purchase,
+  type RunningPlan,
+} from './plans.ts';
 export { positionOf, purchaseOutlook, type Position } from './position.ts';
 export {
   billOf,

@@ -1,4 +1,5 @@
-import type { Day } from '../calendar/index.ts';
+import { plusMonths, type Day } from '../calendar/index.ts';
+import type { Ledger } from '../ledger/index.ts';
 import { decimalOf, type Minor } from '../money/index.ts';
 import { accept, refuse, type Result } from '../result/index.ts';
 import {
@@ -9,6 +10,8 @@ import {
   type Id,
   type Transaction,
 } from '../rows/index.ts';
+import { cardRows } from './activity.ts';
+import type { Position } from './position.ts';
 
 export interface Payment extends Partial<Pick<Transaction, 'note' | 'source' | 'createdBy'>> {
   id: Id;
@@ -42,4 +45,39 @@ export function recordPayment(
       toAmount: decimalOf(amount, card.currency),
     }),
   ]);
+}
+
+export interface PaymentOption {
+  kind: 'full' | 'minimum' | 'soFar';
+  amount: Minor;
+}
+
+/** The amounts worth one tap, the likeliest first. No two are the same. */
+export function paymentOptions({ amountDue, minimum, split }: Position): PaymentOption[] {
+  const options: PaymentOption[] = [
+    { kind: 'full', amount: amountDue },
+    { kind: 'minimum', amount: minimum ?? 0 },
+    { kind: 'soFar', amount: amountDue + split.thisPeriod },
+  ];
+  return options.filter(({ kind, amount }) => amount > 0 && (kind === 'full' || amount !== amountDue));
+}
+
+/** The account set to pay the card, else the one that last did, else the likeliest. */
+export function usualPayer(
+  card: Account,
+  payers: readonly Account[],
+  ledger: Ledger,
+  today: Day,
+): Account | undefined {
+  const lastPayment = cardRows(card.id, ledger, { from: plusMonths(today, -3) }).find(
+    ({ toAccountId }) => toAccountId === card.id,
+  );
+  const current = payers.filter(({ type }) => type === 'bank' || type === 'debit');
+  return (
+    payers.find(({ id }) => id === card.payFromAccountId) ??
+    payers.find(({ id }) => id === lastPayment?.accountId) ??
+    current.find(({ currency }) => currency === card.currency) ??
+    current[0] ??
+    payers.find(({ type }) => type !== 'credit')
+  );
 }

@@ -56,3 +56,21 @@ export function instalmentLabel(plan: InstalmentPlan, row: Transaction): string 
   const coversRest = row.date === plan.paidOffOn && indexOf(row) < plan.count;
   return `${indexOf(row)}${coversRest ? `–${plan.count}` : ''}/${plan.count}`;
 }
+
+/** How far a plan has come. `lastCharged` also counts the instalments from before it was entered. */
+export function progressOf({ plan, rows }: Purchase, today: Day) {
+  const future = rows.filter(({ date }) => date > today);
+  const remaining = sumOfRows(future);
+  return { charged: minorOf(plan.total) - remaining, remaining, lastCharged: plan.count - future.length };
+}
+
+/** Instalments as they are read out: 2 × 33.33 and 1 × 33.34. */
+export function equalRuns(rows: readonly Transaction[]): { times: number; amount: Minor }[] {
+  const runs: { times: number; amount: Minor }[] = [];
+  for (const row of rows) {
+    const [last, amount] = [runs[runs.length - 1], minorOf(row.amount)];
+    if (last?.amount === amount) last.times++;
+    else runs.push({ times: 1, amount });
+  }
+  return runs;
+}

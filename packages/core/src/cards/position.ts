@@ -12,6 +12,8 @@ export interface Position {
   used: Minor;
   /** Negative over the limit. */
   available: Minor;
+  /** Used as a fraction of the limit. Above 1 over the limit. */
+  usage: number;
   /** What an overpaid card holds. */
   credit: Minor;
   /** Adds up to `used`. Payments clear the oldest debt first. */
@@ -61,6 +63,7 @@ export function positionOf(card: Card, ledger: Ledger, today: Day): Position {
     limit,
     used,
     available: limit - used,
+    usage: limit > 0 ? used / limit : Math.sign(used),
     credit: Math.max(0, negate(debt)),
     split: {
       billed: last.remaining,

@@ -1,4 +1,5 @@
 export * from './edits.ts';
 export * from './habits.ts';
 export * from './input.ts';
+export * from './instalments.ts';
 export * from './keypad.ts';

@@ -25,6 +25,10 @@ export interface EntryInput {
   categoryId: Id | null;
   date: Day;
   note: string;
+  /** 1 for a purchase that is billed at once. */
+  instalments: number;
+  /** Above 1 for a plan that is already running. Amount and date are then its next instalment's. */
+  firstIndex: number;
 }
 
 export type EntryProblems = Partial<Record<keyof EntryInput, string>>;
@@ -48,6 +52,8 @@ export function inputOf(row: Transaction, { accounts, locale }: EntryContext): E
   const input = { mode: modeOf(row), accountId, toAccountId, categoryId, date, note: row.note ?? '' };
   return {
     ...input,
+    instalments: 1,
+    firstIndex: 1,
     amount: typed(row.amount),
     received: exchangeOf(input, accounts) ? typed(row.toAmount) : '',
   };

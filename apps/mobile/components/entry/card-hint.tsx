@@ -1,0 +1,40 @@
+import type { Card } from '@cardfold/core/cards';
+import { entryOutlook } from '@cardfold/core/entry';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Glyph, Inline, Label } from '@/components/ui';
+import { useFormats } from '@/hooks/use-formats';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectLedger } from '@/src/store/selectors/books';
+import { selectToday } from '@/src/store/selectors/user';
+import type { EntryState } from './use-entry-input';
+
+/** What this purchase leaves of the card's limit, and when it falls due. Going over only warns. */
+export function CardHint({ card, entry: { input, written, stored } }: { card: Card; entry: EntryState }) {
+  const { t } = useTranslation();
+  const { money, day } = useFormats();
+  const ledger = useAppSelector(selectLedger);
+  const today = useAppSelector(selectToday);
+  const { available, due } = entryOutlook(
+    card,
+    ledger,
+    { date: input.date, written, stored: stored.rows },
+    today,
+  );
+  const over = available < 0;
+  const amount = money(Math.abs(available), card.currency);
+  const parts = [
+    t(over ? 'cards.hint.over' : 'cards.hint.left', { amount }),
+    t(input.instalments > 1 ? 'cards.hint.dueFrom' : 'cards.hint.due', { date: day(due) }),
+  ];
+  return (
+    <Inline gap="xs" testID="card-hint" style={styles.hint}>
+      {over && <Glyph icon="warning" size={14} tone="expense" />}
+      <Label variant="small" centered tone={over ? 'expense' : 'secondary'} role={over ? 'alert' : undefined}>
+        {parts.join(' · ')}
+      </Label>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { justifyContent: 'center' } });
