@@ -1,7 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { nextId } from '../../packages/core/test/builders.ts';
 import {
-  account,
   deviceOf,
   edit,
   edited,
