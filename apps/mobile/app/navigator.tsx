@@ -11,6 +11,7 @@ import { Frame } from '@/components/shell/frame';
 import { TabBar } from '@/components/shell/tab-bar';
 import { usePalette } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
+import { selectLocked } from '@/src/store/selectors/lock';
 import { selectStage } from '@/src/store/selectors/user';
 import { accountScreens } from './accounts/screens';
 import { categoryScreens } from './categories/screens';
@@ -96,14 +97,11 @@ declare module '@react-navigation/core' {
 const Navigation = createStaticNavigation(Stack);
 
 const linking = { enabled: true, prefixes: [createURL('/')], config: { initialRouteName: 'Tabs' } };
-const documentTitle = {
-  formatter: (options?: { title?: string }) => (options?.title ? `${options.title} · Cardfold` : 'Cardfold'),
-};
 
 export function Navigator() {
   const { dark, accent, page, card, text, border, expense } = usePalette();
   const colors = { primary: accent, background: page, card, text, border, notification: expense };
   return (
-    <Navigation theme={{ ...DefaultTheme, dark, colors }} linking={linking} documentTitle={documentTitle} />
+    <Navigation theme={{ ...DefaultTheme, dark, colors }} linking={linking} documentTitle={{ formatter }} />
   );
 }

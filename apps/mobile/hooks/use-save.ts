@@ -25,13 +25,17 @@ export function useSave() {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const toast = useToast();
-  return (changes: readonly Change[], confirmation?: string): Promise<boolean> =>
+  return (
+    changes: readonly Change[],
+    confirmation?: string,
+    onUndone?: () => Promise<unknown>,
+  ): Promise<boolean> =>
     attempt(
       dispatch(saveEdit(changes)).then((undo) => {
         if (!confirmation) return;
         toast(confirmation, {
           label: t('common.undo'),
-          onPress: () => void attempt(dispatch(saveEdit(undo))),
+          onPress: () => void attempt(dispatch(saveEdit(undo)).then(onUndone)),
         });
       }),
     );

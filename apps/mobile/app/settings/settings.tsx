@@ -49,8 +49,8 @@ export function SettingsPage() {
       <ListSurface>
         <ListItem
           leading={<Tile solid icon="person" color={HERO.gradient[0]} />}
-          title={email}
-          detail={t('settings.signedIn')}
+          title={t('settings.signedIn')}
+          detail={email}
         />
       </ListSurface>
       <GeneralSettings />

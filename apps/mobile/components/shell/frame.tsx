@@ -1,6 +1,7 @@
 import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReminderTaps } from '@/components/reminders/use-reminder-taps';
 import { isSection } from '@/constants/destinations';
 import { useKeys } from '@/hooks/use-keys';
 import { useIsWide } from '@/hooks/use-look';
@@ -24,6 +25,7 @@ export function Frame({ state, children }: { state: NavigationState; children: R
   const wide = useIsWide();
   const inApp = useAppSelector(selectStage) === 'app';
   const scope = useRef<View>(null);
+  useReminderTaps();
 
   useKeys(scope, {
     onKey(key, code) {

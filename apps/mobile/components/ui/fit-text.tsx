@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label, type LabelProps } from './label';
 
-/** A bold tabular digit's width, in ems. */
-const GLYPH_WIDTH = 0.62;
+/** A figure's width in ems, in bold Inter: separators are narrow, and all else is about as wide as a digit. */
+const widthOf = (figure: string) => figure.length * 0.28 + figure.replace(/[\s.,]/g, '').length * 0.38;
 
 /** A large figure on one line, made smaller until it fits. The web has no `adjustsFontSizeToFit`. */
 export function FitText({
@@ -14,7 +14,7 @@ export function FitText({
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const largest = size * Math.min(fontScale, 1.5);
-  const fontSize = Math.min(largest, Math.floor(width / (children.length * GLYPH_WIDTH)));
+  const fontSize = Math.min(largest, Math.floor(width / widthOf(children)));
   return (
     <View
       style={styles.frame}

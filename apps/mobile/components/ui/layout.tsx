@@ -62,7 +62,7 @@ export function Columns({ first, second }: { first: ReactNode; second: ReactNode
   const styles = useStyles();
   const wide = useIsWide();
   return (
-    <Stack gap="lg" style={wide && styles.columns}>
+    <Stack gap={wide ? 'xl' : 'lg'} style={wide && styles.columns}>
       <Stack gap="lg" style={wide && styles.column}>
         {first}
       </Stack>
@@ -85,6 +85,6 @@ const useStyles = themedStyles((palette) => ({
     padding: SPACE.lg,
   },
   sectionHead: { minHeight: SIZE.target, marginBottom: SPACE.xs },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: SPACE.xl },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
 }));

@@ -35,6 +35,8 @@ interface Surroundings {
 
 export const keyOfRow = ({ kind, row }: { kind: string; row: { id: Id } }): string => `${kind} ${row.id}`;
 
+const isNew = ({ row }: Pick<Change, 'row'>) => row.updatedAt === UNSAVED.updatedAt;
+
 /** One user's data on this device: the server's rows with the unsent edits laid over them. */
 export class Replica {
   readonly copy: ServerCopy;
@@ -81,6 +83,11 @@ export class Replica {
 
   /** Resolves once the edit is on disk, with the edit that would undo it. */
   async save(edit: readonly Change[]): Promise<Change[]> {
+    // A row that is not new must be found, or its old version would go on counting.
+    const isUnread = (change: Change) =>
+      change.kind === 'transaction' && !isNew(change) && !this.current(change);
+    if (edit.some(isUnread)) await this.loadAll();
+
     const before = edit.map((change) => this.current(change));
     const versions = [...edit, ...before.filter((change) => change !== null)];
     const months = [
@@ -111,7 +118,7 @@ export class Replica {
     const { userId } = this.around;
     const saved = { ...row, ...ROW_SCHEMAS[kind].parse(row), updatedAt };
     if ('ownerId' in saved) saved.ownerId ??= userId;
-    if ('createdBy' in saved && row.updatedAt === UNSAVED.updatedAt) saved.createdBy ??= userId;
+    if ('createdBy' in saved && isNew({ row })) saved.createdBy ??= userId;
     return put(kind, saved);
   }
 

@@ -44,7 +44,7 @@ export class ServerCopy {
       const parts = Object.keys(manifest.parts);
       const changed = parts.filter((part) => manifest.parts[part] !== this.manifest.parts[part]);
       const months = changed.filter(files.isMonth);
-      const eager = months.filter(wanted);
+      const eager = months.filter((month) => wanted(month) || !manifest.flows[month]);
       const tableParts = months.length < changed.length ? parts.filter((part) => !files.isMonth(part)) : [];
       const [tableRows, monthRows] = await Promise.all([
         files.readTableRows(this.store, tableParts),
@@ -127,7 +127,9 @@ export class ServerCopy {
         flows,
         complete: complete || this.manifest.complete,
       };
-      await this.store.write([...writes, files.manifestWrite(manifest)]);
+      // The cached totals are withdrawn first, so that after a crash none can disagree with its month.
+      const withdrawal = files.manifestWrite({ ...this.manifest, flows: {} });
+      await this.store.write([withdrawal, ...writes, files.manifestWrite(manifest)]);
 
       this.stale.clear();
       Object.assign(this, { tables, ledger, manifest });

@@ -26,8 +26,8 @@ export const accountSchema = z.object({
   creditLimit: field.optional(field.unsignedAmount),
   statementDay: field.optional(monthDay),
   dueDay: field.optional(monthDay),
-  /** The part of the opening debt that was already on a closed statement. */
-  openingBilled: field.optional(field.unsignedAmount),
+  /** The opening debt that was already on a closed statement. Entering older purchases can take it below zero. */
+  openingBilled: field.optional(field.signedAmount),
   minimumPercent: field.optional(z.number().gt(0, 'notAPercent').max(100, 'notAPercent').multipleOf(0.01)),
   payFromAccountId: field.optional(field.id),
   /** Dates that the bank shifted, keyed by the statement's month. */
