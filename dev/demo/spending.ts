@@ -8,9 +8,9 @@ export function ownerEntries({ ago, monthly, habits }: Year, accounts: Accounts)
   const quarterly = (dayOfMonth: number) => monthly(dayOfMonth).filter((_day, index) => index % 3 === 0);
   return [
     ...monthly(1).flatMap((day) => [
-      income(everyday, day, 3480_00, 'salary', 'Salary'),
-      transfer(everyday, household, day, 1350_00),
-      transfer(everyday, wallet, day, 70_00),
+      income(everyday, day, 2790_00, 'salary', 'Salary'),
+      transfer(everyday, household, day, 1150_00),
+      transfer(everyday, wallet, day, 55_00),
     ]),
     ...monthly(2).map((day) => transfer(everyday, savings, day, 450_00)),
     ...monthly(3).map((day) => expense(household, day, 1280_00, 'housing', 'Rent')),
@@ -55,8 +55,8 @@ export const partnerEntries = (
   { partnerDebit, household, family }: Accounts,
 ): Transaction[] => [
   ...monthly(1).flatMap((day) => [
-    income(partnerDebit, day, 1690_00, 'salary', 'Salary'),
-    transfer(partnerDebit, household, day, 1050_00),
+    income(partnerDebit, day, 1290_00, 'salary', 'Salary'),
+    transfer(partnerDebit, household, day, 850_00),
   ]),
   ...habits(partnerDebit, [
     ['dining', 6, 4_00, 38_00, ['Canteen', 'Tea house', 'Noodles']],

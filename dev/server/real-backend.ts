@@ -1,4 +1,4 @@
-import { createServer, readSettings, smtpMailer } from '@cardfold/server';
+import { createServer, rateSourceAt, readSettings, smtpMailer } from '@cardfold/server';
 import { corsFor } from './cors.ts';
 import { sampleRates } from './sample-rates.ts';
 
@@ -6,7 +6,7 @@ const settings = readSettings(process.env);
 const app = await createServer({
   settings,
   mailer: smtpMailer(settings),
-  rateSource: sampleRates,
+  rateSource: settings.ratesSource ? rateSourceAt(settings.ratesSource) : sampleRates,
   webRoot: null,
 });
 app.enableCors(corsFor(settings));

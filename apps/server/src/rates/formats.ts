@@ -12,13 +12,13 @@ interface Quotes {
 
 const BASE = 'USD';
 
-const positive = z.number().positive();
+const plausible = z.number().min(1e-12).max(1e12);
 const rate = z.union([
-  positive,
+  plausible,
   z
     .string()
     .transform((text) => Number(text.replace(',', '.')))
-    .pipe(positive),
+    .pipe(plausible),
 ]);
 const code = z.string().toUpperCase();
 
@@ -70,8 +70,9 @@ const xml = new XMLParser({
 
 function checked(format: z.ZodType<Quotes>, content: unknown): Quotes {
   const { data, error } = format.safeParse(content);
-  if (error) throw new Error(`it has a missing or impossible value at ${error.issues[0]?.path.join('.')}`);
-  return data;
+  if (data) return data;
+  const place = error.issues[0]?.path.join('.');
+  throw new Error(place ? `it has a missing or impossible value at ${place}` : 'it has no rates');
 }
 
 function quotesIn(text: string): Quotes {
@@ -81,6 +82,9 @@ function quotesIn(text: string): Quotes {
   if (text.endsWith('</ValCurs>')) return checked(bankOfRussiaFormat, xml.parse(text).ValCurs);
   throw new Error('it is not JSON, nor the daily XML of the ECB or the Bank of Russia');
 }
+
+/** Drops the noise that dividing leaves in the last digits, which could tip a half cent the wrong way. */
+const tidied = (quotient: number) => Number(quotient.toPrecision(15));
 
 /**
  * Rebases a rates file to the dollar, or throws with the reason. The snapshot carries the file's own time
@@ -95,7 +99,7 @@ export function snapshotOf(text: string, now: number): RateSnapshot {
   if (others.length === 0) throw new Error('it has no rates');
   return {
     base: BASE,
-    rates: Object.fromEntries(others.map(([currency, units]) => [currency, units / dollars])),
+    rates: Object.fromEntries(others.map(([currency, units]) => [currency, tidied(units / dollars)])),
     fetchedAt: new Date(quotes.fetchedAt ? Math.min(Date.parse(quotes.fetchedAt), now) : now).toISOString(),
   };
 }

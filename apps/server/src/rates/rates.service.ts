@@ -25,7 +25,7 @@ export class RatesService implements OnApplicationBootstrap {
     else this.logger.warn('RATES_SOURCE is not set, so no exchange rates are fetched. See docs/server.md.');
   }
 
-  @Cron(CronExpression.EVERY_HOUR, { name: 'rates' })
+  @Cron(CronExpression.EVERY_HOUR, { name: 'rates', waitForCompletion: true })
   async refresh(): Promise<void> {
     if (!this.source) return;
     try {

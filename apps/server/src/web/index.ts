@@ -1,7 +1,7 @@
 import type { INestApplication } from '@nestjs/common';
 import compression from 'compression';
 import { neverStored, securityHeaders } from './headers.ts';
-import { screenAddresses, staticFiles } from './static-files.ts';
+import { staticFiles } from './static-files.ts';
 
 interface WebOptions {
   /** The folder of the web build, or null to serve the API alone. */
@@ -12,5 +12,5 @@ interface WebOptions {
 /** Call it before adding other middleware: its headers and compression cover the API's answers too. */
 export function serveWebApp(app: INestApplication, { webRoot, publicUrl }: WebOptions): void {
   app.use(securityHeaders(publicUrl), neverStored, compression());
-  if (webRoot) app.use(screenAddresses, staticFiles(webRoot));
+  if (webRoot) app.use(staticFiles(webRoot));
 }

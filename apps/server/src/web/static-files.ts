@@ -1,5 +1,5 @@
 import { basename, extname } from 'node:path';
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
 const READABLE_API_PATH = /^\/(health|rates|sync)\/?$/;
@@ -7,17 +7,12 @@ const READABLE_API_PATH = /^\/(health|rates|sync)\/?$/;
 // Expo names bundles and assets after their content.
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
-/** Every screen has an address, and all of them load the one page. */
-export const screenAddresses: RequestHandler = (request, _response, next) => {
-  const { method, path } = request;
-  const wantsPage = (method === 'GET' || method === 'HEAD') && request.accepts('html');
-  if (wantsPage && !extname(path) && !READABLE_API_PATH.test(path)) request.url = '/index.html';
-  next();
-};
+const isForScreen = (request: Request) =>
+  !extname(request.path) && !READABLE_API_PATH.test(request.path) && request.accepts('html');
 
-/** Prefers the Brotli and gzip copies that the build leaves beside each file. */
-export const staticFiles = (webRoot: string): RequestHandler =>
-  expressStaticGzip(webRoot, {
+/** Serves the web build, preferring the Brotli and gzip copies that lie beside its files. */
+export function staticFiles(webRoot: string): RequestHandler {
+  const serve = expressStaticGzip(webRoot, {
     enableBrotli: true,
     orderPreference: ['br'],
     index: false,
@@ -29,3 +24,11 @@ export const staticFiles = (webRoot: string): RequestHandler =>
       },
     },
   });
+
+  return (request, response, next) => {
+    if (request.method !== 'GET' && request.method !== 'HEAD') return next();
+    // Every screen has an address, and all of them load the one page.
+    if (isForScreen(request)) request.url = '/index.html';
+    serve(request, response, next);
+  };
+}
