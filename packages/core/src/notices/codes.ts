@@ -56,8 +56,11 @@ export function holdsDisguisedCode({ shown, skeleton, rest, sums }: Scan): boole
     const lead = before(skeleton, span);
     if (sums.some(({ start, end }) => start <= span.start && span.start < end)) return false;
     if (mentions(cut(rest, span), 'bank', 'card', 'prose')) return false;
-    if (closesWith(lead, 'verifying')) return true;
     const written = cut(skeleton, span);
+    // In KEY FOOD, the first word is no cue.
+    const isCued =
+      closesWith(lead, 'verifying') && (/\d/.test(written) || !/[A-Z] $/.test(before(shown, span)));
+    if (isCued) return true;
     const isGibberish =
       /^\D{5,}$/.test(written) && !SAYABLE.test(written) && !closesWith(lead, 'at', 'to', 'from');
     return sums.length === 0 && (isGibberish || /(?::| is| ist| est| -) ?$/.test(lead));

@@ -1,8 +1,10 @@
 import { digitsIn } from './codes.ts';
 import { labels, mentions, opensWith } from './lexicon.ts';
-import { footerOf, partyIn, type Party } from './party.ts';
+import { partyIn, type Party } from './party.ts';
 import type { Scan } from './scan.ts';
 import { after, before, cut, type Span } from './spans.ts';
+import { footerOf } from './total.ts';
+import { isInCapitals } from './words.ts';
 
 /**
  * How plainly a text reports a payment that is over. Codes are sent before a payment, and its time
@@ -27,11 +29,13 @@ function isReference({ rest }: Scan, suspect: Span): boolean {
 
 function isInName(party: Party | undefined, suspect: Span): boolean {
   if (!party || suspect.start < party.start || suspect.start >= party.end) return false;
-  const { rest } = party.text;
+  const { shown, rest, sums } = party.text;
   const hasWord = /(?:^| )[^\d\s-]{2,}(?: |$)|[^\d\s-]{4}/.test(cut(rest, party));
-  const isBareNumber = !/[a-z]/.test(cut(rest, suspect));
-  if (suspect.start > party.start) return hasWord;
-  return isBareNumber ? hasWord && party.introduced !== 'not' : hasWord || party.introduced === 'surely';
+  if (/[a-z]/.test(cut(rest, suspect))) return hasWord || party.introduced === 'surely';
+  if (party.introduced !== 'not') return hasWord;
+  // A name that only opens the text may be the service that sends the code.
+  const mayBeSender = party.start === 0 && sums.length > 0 && !isInCapitals(cut(shown, party));
+  return hasWord && suspect.start > party.start && !mayBeSender;
 }
 
 /** Card networks describe a shop in capitals, with its number and town: "FUEL STOP 20418 LEEDS". */
@@ -57,19 +61,23 @@ function isStray({ shown, rest }: Scan, suspect: Span, settled: Settled): boolea
 
 const isLast = (shown: string, span: Span): boolean => /^[.!]?$/.test(after(shown, span));
 
+/** Six digits are a shop's only where the payment is said to be over, and more of the report follows. */
+function isLikelierCode({ shown, rest }: Scan, suspect: Span, settled: Settled): boolean {
+  if (!USUAL_CODE.test(cut(rest, suspect)) || shown[suspect.start - 1] === '#') return false;
+  return isLast(shown, suspect) || (settled === 'unknown' && !mentions(rest, 'done'));
+}
+
 /** In a plain report of a payment, a number may be a shop's or an order's. Anywhere else it is a code. */
 export function areAllExcused(text: Scan, suspects: Span[], settled: Settled): boolean {
+  const { rest } = text;
   const party = partyIn(text);
   const footer = footerOf(text);
   return suspects.every((suspect) => {
-    if (suspect.start > footer && mentions(before(text.rest, suspect) + after(text.rest, suspect), 'phone'))
-      return true;
-    if (isReference(text, suspect) || isStray(text, suspect, settled)) return true;
-    // Six digits that close the text are likelier a code than a shop's number.
-    const closesLikeCode =
-      USUAL_CODE.test(cut(text.rest, suspect)) &&
-      isLast(text.shown, suspect) &&
-      text.shown[suspect.start - 1] !== '#';
-    return !closesLikeCode && (isInName(party, suspect) || isInDescriptor(text, suspect));
+    const isHotline =
+      suspect.start > footer && mentions(before(rest, suspect) + after(rest, suspect), 'phone');
+    if (isHotline || isReference(text, suspect) || isStray(text, suspect, settled)) return true;
+    return (
+      !isLikelierCode(text, suspect, settled) && (isInName(party, suspect) || isInDescriptor(text, suspect))
+    );
   });
 }

@@ -3,10 +3,9 @@ import { areAllExcused, type Settled } from './excuses.ts';
 import { find, mentions } from './lexicon.ts';
 import { hasTimestamp } from './moments.ts';
 import { tidy } from './normalise.ts';
-import { footerOf } from './party.ts';
 import { scan, type Scan } from './scan.ts';
 import { blank, spansOf } from './spans.ts';
-import { statesBalance } from './total.ts';
+import { footerOf, statesBalance } from './total.ts';
 import { CASE_ENDING } from './words.ts';
 
 export interface Notice {
@@ -34,15 +33,26 @@ function withoutLookAlikes(skeleton: string): string {
   return blank(blank(skeleton, find(skeleton, 'lookAlike')), spansOf(NAME_ENDING, skeleton));
 }
 
+// "Not you? Log in and tell us" casts no doubt on the report before it.
+const withoutFooter = (field: Scan): string => field.skeleton.slice(0, footerOf(field));
+
+const verifies = (skeleton: string): boolean =>
+  mentions(withoutLookAlikes(skeleton), 'verifying', 'entering');
+
 function howSettled(fields: Scan[]): Settled {
   if (statesBalance(...fields)) return 'byBalance';
   return fields.some(({ shown }) => hasTimestamp(shown)) ? 'byTimestamp' : 'unknown';
 }
 
-const verifies = (skeleton: string): boolean => mentions(withoutLookAlikes(skeleton), 'verifying');
+function namesSecret(fields: Scan[]): boolean {
+  const whole = fields.map(({ skeleton }) => withoutLookAlikes(skeleton)).join('\n');
+  return (
+    mentions(whole, 'secret', 'secrecy') || fields.some((field) => mentions(withoutFooter(field), 'entering'))
+  );
+}
 
 function holdsCode(fields: Scan[]): boolean {
-  const isVerification = fields.some((field) => verifies(field.skeleton.slice(0, footerOf(field))));
+  const isVerification = fields.some((field) => verifies(withoutFooter(field)));
   if (isVerification && fields.some(holdsDisguisedCode)) return true;
 
   const isReport = !isVerification && fields.some(({ sums }) => sums.length > 0);
@@ -51,7 +61,6 @@ function holdsCode(fields: Scan[]): boolean {
     const suspects = findSuspects(field);
     const last = suspects.at(-1);
     if (!last) return false;
-    // "Not you? Log in" casts no doubt on the numbers before it.
     const footer = footerOf(field);
     if (!isReport || (last.end > footer && verifies(field.skeleton.slice(footer)))) return true;
     return !areAllExcused(field, suspects, settled);
@@ -68,7 +77,5 @@ export function filterNotice({ title, text, others = [] }: Notice): ClearedNotic
 
   const notice = { title: scan(tidy(title)), body: scan(tidy(text)) };
   const fields = [notice.title, notice.body, ...extras.map((extra) => scan(tidy(extra)))];
-  const whole = fields.map(({ skeleton }) => withoutLookAlikes(skeleton)).join('\n');
-  const isSecret = mentions(whole, 'secret', 'secrecy', 'entering') || holdsCode(fields);
-  return isSecret ? null : (notice as ClearedNotice);
+  return namesSecret(fields) || holdsCode(fields) ? null : (notice as ClearedNotice);
 }

@@ -1,50 +1,61 @@
 import { mentions } from './lexicon.ts';
-import type { Party } from './party.ts';
-import type { Wording } from './wording.ts';
+import type { Report } from './report.ts';
 
-export interface Evidence {
-  party: Party | undefined;
-  /** The text shows a card or account, a balance, a sign or a timestamp, as a ledger's line does. */
-  isLedgerLine: boolean;
-  hasBalance: boolean;
-  isInInstalments: boolean;
-}
+// What follows a bullet is a suggestion: "£41.60 • Split it?"
+const QUESTION = /(?:^|\n)[^•|\n]*\?(?!\S)/;
 
-function isRuledOut(
-  { whole, opening, strangeWords }: Wording,
-  { party, hasBalance, isLedgerLine, isInInstalments }: Evidence,
-): boolean {
+const isNamed = ({ party }: Report): boolean => party !== undefined && party.introduced !== 'not';
+
+function isRefusedOrAsked({ wording, opening, hasBalance }: Report): boolean {
   // Once the opening has said "you paid", a later "not" or "review" is about something else.
-  if (mentions(mentions(opening, 'spent', 'received') ? opening : whole, 'declined', 'request')) return true;
-  if (mentions(opening, 'advert') && !hasBalance && !(isLedgerLine && mentions(opening, 'done'))) return true;
-  if (/(?:^|\n)[^•|\n]*\?/.test(opening) && !hasBalance) return true;
-  const isNamed = party !== undefined && party.introduced !== 'not';
-  // Instalments lie ahead, but their purchase has been made.
-  if (isInInstalments && isNamed) return false;
-  if (mentions(opening, 'notNow')) return true;
-  const isCarriedOut = mentions(opening, 'done') && (isNamed || isLedgerLine || strangeWords <= 1);
-  if (mentions(opening, 'scheduled') && !isCarriedOut) return true;
-  const sumsUp = mentions(opening, 'period', 'month') && !mentions(opening, 'noParty', 'income', 'refund');
+  const scope = mentions(opening, 'spent', 'received') ? opening : wording;
   return (
-    sumsUp &&
-    party?.introduced !== 'surely' &&
-    !(isLedgerLine && party && party.weight > 0) &&
-    !mentions(opening, 'movement')
+    mentions(wording, 'declined') ||
+    mentions(scope, 'negation', 'request') ||
+    (QUESTION.test(opening) && !hasBalance)
   );
 }
 
+function isAdvert({ opening, hasBalance, isLedgerLine }: Report): boolean {
+  const isBooked = hasBalance || (isLedgerLine && mentions(opening, 'done'));
+  return mentions(opening, 'advert') && !isBooked;
+}
+
+function liesAhead(report: Report): boolean {
+  const { opening, isLedgerLine, hasBalance, strangeWords } = report;
+  // Instalments lie ahead, but their purchase has been made.
+  if (mentions(opening, 'instalments') && isNamed(report)) return false;
+  const isCarriedOut = mentions(opening, 'done')
+    ? isNamed(report) || isLedgerLine || strangeWords <= 1
+    : hasBalance && isNamed(report);
+  return mentions(opening, 'notNow') || (mentions(opening, 'scheduled') && !isCarriedOut);
+}
+
+function sumsUp({ opening, party, isLedgerLine }: Report): boolean {
+  const isOnePayment =
+    party?.introduced === 'surely' ||
+    (isLedgerLine && (party?.weight ?? 0) > 0) ||
+    mentions(opening, 'noParty', 'income', 'refund', 'movement');
+  return mentions(opening, 'period', 'month') && !isOnePayment;
+}
+
+/** The less a text looks like a report, the fewer words it may have that reports do without. */
+function mostStrangeWords(report: Report): number {
+  const { opening, isLedgerLine, hasBalance } = report;
+  if (hasBalance) return Infinity;
+  if (!mentions(opening, 'done', 'toReader')) return isLedgerLine ? 3 : 1;
+  if (isLedgerLine) return Infinity;
+  return isNamed(report) || mentions(opening, 'received') ? 5 : 2;
+}
+
 /** Whether money has moved. No list of adverts is complete, so a text must also read like a report. */
-export function hasHappened(wording: Wording, evidence: Evidence): boolean {
-  if (isRuledOut(wording, evidence)) return false;
-  const { whole, opening, strangeWords } = wording;
-  const introduced = evidence.party?.introduced ?? 'not';
-  if (mentions(opening, 'done', 'toReader'))
-    return (
-      evidence.isLedgerLine ||
-      strangeWords <= (introduced === 'not' && !mentions(opening, 'received') ? 2 : 5)
-    );
-  if (evidence.isLedgerLine) return true;
-  return introduced === 'surely'
-    ? strangeWords <= 1
-    : strangeWords <= (evidence.party ? 1 : 0) && !mentions(whole, 'notNow', 'scheduled');
+export function hasHappened(report: Report): boolean {
+  if ([isRefusedOrAsked, isAdvert, liesAhead, sumsUp].some((rulesOut) => rulesOut(report))) return false;
+  const isBare =
+    !report.isLedgerLine &&
+    report.party?.introduced !== 'surely' &&
+    !mentions(report.opening, 'done', 'toReader');
+  // "Netflix £10.99" leaves it to the next sentence to say when.
+  if (isBare && mentions(report.wording, 'notNow', 'scheduled', 'advert')) return false;
+  return report.strangeWords <= mostStrangeWords(report);
 }

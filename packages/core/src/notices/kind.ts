@@ -1,8 +1,7 @@
 import { closesWith, find, mentions } from './lexicon.ts';
-import type { Party } from './party.ts';
+import type { Report } from './report.ts';
 import { before, blank } from './spans.ts';
 import type { Sum } from './sums.ts';
-import type { Wording } from './wording.ts';
 
 export type PaymentKind = 'expense' | 'income' | 'refund';
 
@@ -21,30 +20,23 @@ function statedKind(skeleton: string, sign: Sum['sign']): PaymentKind | null {
 }
 
 /** Without a verb: "£20 from Tom", "£7 at the bakery", or a shop's name and a sum. */
-function impliedKind(
-  { whole, strangeWords }: Wording,
-  sum: Sum,
-  party: Party,
-  isLedgerLine: boolean,
-): PaymentKind | null {
+function impliedKind({ total, party, wording, strangeWords, isLedgerLine }: Report): PaymentKind | null {
+  if (!party || !total.currency) return null;
   if (closesWith(before(party.text.rest, party), 'from') && strangeWords === 0) return 'income';
   if (party.introduced === 'surely' || (isLedgerLine && party.weight > 2)) return 'expense';
-  const isBare = sum.start === 0 && !mentions(party.text.rest, 'balance');
-  const isSuggested = isBare || isLedgerLine || party.introduced === 'perhaps' || mentions(whole, 'card');
+  const opensWithSum = total.start === 0 && !mentions(party.text.rest, 'balance');
+  const isSuggested =
+    opensWithSum || isLedgerLine || party.introduced === 'perhaps' || mentions(wording, 'card');
   return isSuggested && strangeWords === 0 ? 'expense' : null;
 }
 
 /** Which way the money went, if anything tells. */
-export function kindOf(
-  wording: Wording,
-  sum: Sum,
-  party: Party | undefined,
-  isLedgerLine: boolean,
-): PaymentKind | null {
+export function kindOf(report: Report): PaymentKind | null {
+  const { opening, wording, total } = report;
   return (
-    statedKind(wording.opening, sum.sign) ??
-    statedKind(wording.whole, sum.sign) ??
-    (party && sum.currency ? impliedKind(wording, sum, party, isLedgerLine) : null) ??
-    (mentions(wording.whole, 'movement') ? 'expense' : null)
+    statedKind(opening, total.sign) ??
+    statedKind(wording, total.sign) ??
+    impliedKind(report) ??
+    (mentions(wording, 'movement') ? 'expense' : null)
   );
 }

@@ -4,7 +4,7 @@ import { de } from './vocabulary/de.ts';
 import { en } from './vocabulary/en.ts';
 import { fr } from './vocabulary/fr.ts';
 import { ru } from './vocabulary/ru.ts';
-import { INCLUDED, type Topic } from './vocabulary/topics.ts';
+import { listsOf, type Topic } from './vocabulary/topics.ts';
 import { tr } from './vocabulary/tr.ts';
 import { transliterate } from './vocabulary/transliterate.ts';
 
@@ -14,7 +14,7 @@ const WORD_START = `(?<![${LETTERS}])`;
 const WORD_END = `(?![${LETTERS}])`;
 
 function phrasesOf(topic: Topic): string[] {
-  return [topic, ...(INCLUDED[topic] ?? [])]
+  return listsOf(topic)
     .flatMap((part) => [en[part], de[part], fr[part], tr[part], ru[part], transliterate(ru[part] ?? '')])
     .flatMap((list = '') => skeletonOf(list).split(/,\s+/))
     .filter(Boolean);

@@ -19,7 +19,8 @@ function areJoined({ shown }: Scan, left: Word, right: Word): boolean {
 function runsOf(text: Scan): Word[][] {
   const { words } = text;
   const prose = words.map(({ shown }) => shown).join('');
-  const hasCase = hasCapital(prose) && prose !== prose.toUpperCase();
+  // Small letters throughout are just a short sentence, unless the text is a card's statement line.
+  const hasCase = hasCapital(prose) ? prose !== prose.toUpperCase() : text.endings.length === 0;
   const isRussian = CYRILLIC.test(prose);
   const fits = (word: Word, continues: boolean): boolean => {
     if (!hasCase) return !word.known;
@@ -44,35 +45,34 @@ function runsOf(text: Scan): Word[][] {
 
 const spanOf = (words: Word[]): Span => ({ start: words[0]?.start ?? 0, end: words.at(-1)?.end ?? 0 });
 
-function nameIn({ rest }: Scan, run: Word[]): Span[] {
-  const whole = spanOf(run.filter((word) => !word.known || hasCapital(word.shown)));
+/** After "at", banks' own words are part of the name (Card Factory), unless they label the next figure. */
+function isAllName({ rest }: Scan, run: Word[], whole: Span): boolean {
   const lead = before(rest, whole);
   const isDescriptor =
     run.some(({ known }) => !known) && run.every(({ shown }) => shown === shown.toUpperCase());
-  // After "at", banks' own words are part of the name (Card Factory), unless they label the next figure.
-  const isAllName =
-    (closesWith(lead, 'at') || (isDescriptor && closesWith(lead, 'toOrFrom'))) &&
-    !BEFORE_FIGURE.test(after(rest, whole)) &&
-    !mentions(cut(rest, whole), 'declined', 'noParty') &&
-    !closesWith(lead + cut(rest, spanOf(run.slice(0, 1))), 'notParty');
-  if (isAllName) return [whole];
+  const isReaders = closesWith(lead + cut(rest, spanOf(run.slice(0, 1))), 'notParty');
+  if (isReaders || BEFORE_FIGURE.test(after(rest, whole))) return false;
+  if (mentions(cut(rest, whole), 'declined', 'noParty')) return false;
+  return closesWith(lead, 'at') || (isDescriptor && closesWith(lead, 'toOrFrom'));
+}
+
+/** A run without the bank's words at its ends. */
+function nameIn(text: Scan, run: Word[]): Span[] {
+  const { rest } = text;
+  const whole = spanOf(run.filter((word) => !word.known || hasCapital(word.shown)));
+  if (isAllName(text, run, whole)) return [whole];
 
   const own = run.filter((word) => !word.known);
   if (!own.some((word) => /\D\D|^\D\d/.test(word.shown) && !mentions(cut(rest, word), 'month'))) return [];
-  const name = spanOf(own);
-  // A word like "world" or "pay" may close a name, where punctuation follows.
-  const lastWords = rest.slice(name.end, whole.end);
-  if (
-    /^(?:[,;]|\.(?: |$)|$)/.test(after(rest, whole)) &&
-    !mentions(lastWords, 'expense', 'income', 'refund', 'movement', 'done', 'declined', 'balance', 'prose')
-  )
-    name.end = whole.end;
-  const article = run.find(({ end }) => end === name.start - 1);
-  return [
-    article && hasCapital(article.shown) && mentions(cut(rest, article), 'joiner')
-      ? { ...name, start: article.start }
-      : name,
-  ];
+  const { start, end } = spanOf(own);
+  const article = run.find(
+    (word) => word.end === start - 1 && hasCapital(word.shown) && mentions(cut(rest, word), 'joiner'),
+  );
+  // A word like "Wallet" may close a name, where punctuation follows.
+  const keepsEnd =
+    /^(?:[,;]|\. |\.?$)/.test(after(rest, whole)) &&
+    !mentions(rest.slice(end, whole.end), 'payment', 'done', 'declined', 'balance', 'prose');
+  return [{ start: article?.start ?? start, end: keepsEnd ? whole.end : end }];
 }
 
 /** Everything in a text that could be somebody's name. */

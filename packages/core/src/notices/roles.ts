@@ -1,4 +1,4 @@
-import { closesWith, find, opensWith } from './lexicon.ts';
+import { closesWith, find, mentions, opensWith } from './lexicon.ts';
 import { after, before, blank } from './spans.ts';
 import type { Sum } from './sums.ts';
 import type { Topic } from './vocabulary/topics.ts';
@@ -6,44 +6,49 @@ import type { Topic } from './vocabulary/topics.ts';
 /** A sum moved, came on top (a fee, cashback), is a balance or limit, or is a term: "up to", "a month". */
 export type Role = 'moved' | 'extra' | 'balance' | 'term';
 
+/** The skeleton on either side of a sum, as far as its neighbours. */
+interface Setting {
+  lead: string;
+  tail: string;
+  isAlone: boolean;
+  isLast: boolean;
+}
+
 const lastMention = (skeleton: string, ...topics: Topic[]): number =>
-  Math.max(...topics.map((topic) => find(skeleton, topic).at(-1)?.end ?? -1));
+  Math.max(...topics.map((topic) => find(skeleton, topic).at(-1)?.end ?? 0));
 
-export function roleOf(
-  shown: string,
-  rest: string,
-  sum: Sum,
-  previous: Sum | undefined,
-  next: Sum | undefined,
-): Role {
-  const gap = sum.start - (previous?.end ?? 0);
-  const lead = gap > 0 ? before(rest, sum).slice(-gap) : '';
-  // Capitals end a name: "Spotify AB 9,99 €" is not German for "from 9,99 €".
-  if (closesWith(lead, 'term') && !/ [A-Z]{2,3} $/.test(before(shown, sum))) return 'term';
-
-  const labels = blank(lead, find(lead, 'notBalance'));
-  if (closesWith(labels, 'balance') && sum.sign !== '+') return 'balance';
-
-  // In "12 € available 80 €" the word labels the next sum, not this one.
-  const tail = after(rest, sum).slice(0, (next?.start ?? Infinity) - sum.end);
-  const labelsNext = next && !/[,;()\n]|\. \S/.test(tail.trim()) && lastMention(tail, 'notBalance') < 0;
-  const isShare =
-    next && /^[a-zа-я ]{1,22}$/.test(shown.slice(sum.end, next.start)) && opensWith(tail, 'outOf');
-  if (isShare || opensWith(tail, 'termAfter')) return 'term';
-  if (!labelsNext && opensWith(tail, 'balanceAfter')) return 'balance';
-
-  // Of the words in its own sentence, the nearest says what a sum is.
+/** Of the words before a sum in its own sentence, the nearest says what it is. */
+function isNearest(lead: string, topic: Topic, rivals: Topic[]): boolean {
   const sentence = lead.split(/[.!?;]\s(?=.)|\n(?=.)/).at(-1) ?? '';
-  const moved = lastMention(sentence, 'expense', 'income', 'refund', 'movement', 'amount', 'notBalance');
-  // A text's only sum is a balance even in "your limit for payments is 500".
-  const overruled =
-    previous || next
-      ? Math.max(moved, lastMention(sentence, 'at', 'afterName'))
-      : lastMention(sentence, 'spent', 'received', 'notBalance');
-  if (
-    lastMention(labels.slice(lead.length - sentence.length), 'balance') >= Math.max(overruled, 0) &&
-    sum.sign !== '+'
-  )
-    return 'balance';
-  return lastMention(sentence, 'extra') >= Math.max(moved, 0) ? 'extra' : 'moved';
+  const at = lastMention(blank(sentence, find(sentence, 'notBalance')), topic);
+  return at > 0 && at >= lastMention(sentence, 'notBalance', ...rivals);
+}
+
+function isBalance({ lead, tail, isAlone, isLast }: Setting): boolean {
+  if (closesWith(blank(lead, find(lead, 'notBalance')), 'balance')) return true;
+  // In "12 € available 80 €" the word labels the next sum, not this one.
+  const labelsNext = !isLast && !/[,;()\n]|\. \S/.test(tail.trim()) && !mentions(tail, 'notBalance');
+  if (opensWith(tail, 'balanceAfter') && !labelsNext) return true;
+  // Only a verb makes a payment of a text's one sum: "your limit for payments is 500" is none.
+  return isNearest(
+    lead,
+    'balance',
+    isAlone ? ['spent', 'received'] : ['payment', 'amount', 'at', 'afterName'],
+  );
+}
+
+export function withRoles(shown: string, rest: string, sums: Sum[]): (Sum & { role: Role })[] {
+  const roleOf = (sum: Sum, previous?: Sum, next?: Sum): Role => {
+    const lead = before(rest, sum, previous?.end);
+    const tail = after(rest, sum, next?.start);
+    // Capitals end a name: "Spotify AB 9,99 €" is not German for "from 9,99 €".
+    const isBound = closesWith(lead, 'term') && !/ [A-Z]{2,3} $/.test(before(shown, sum));
+    const isShare =
+      next && opensWith(tail, 'outOf') && /^[a-zа-я ]{1,22}$/.test(after(shown, sum, next.start));
+    if (isBound || isShare || opensWith(tail, 'termAfter')) return 'term';
+    if (sum.sign !== '+' && isBalance({ lead, tail, isAlone: sums.length === 1, isLast: !next }))
+      return 'balance';
+    return isNearest(lead, 'extra', ['payment', 'amount']) ? 'extra' : 'moved';
+  };
+  return sums.map((sum, at) => ({ ...sum, role: roleOf(sum, sums[at - 1], sums[at + 1]) }));
 }

@@ -1,7 +1,7 @@
 import { findEndings, type Ending } from './endings.ts';
 import { findMoments, findShortDates, isShortDate } from './moments.ts';
 import { skeletonOf } from './normalise.ts';
-import { roleOf, type Role } from './roles.ts';
+import { withRoles, type Role } from './roles.ts';
 import { blank, type Span } from './spans.ts';
 import { findSums, type Sum } from './sums.ts';
 import { wordsOf, type Word } from './words.ts';
@@ -29,9 +29,6 @@ export function scan(shown: string): Scan {
   const found = findSums(shown, unnumbered).filter((sum) => sum.currency || !isShortDate(unnumbered, sum));
   const unpriced = blank(unnumbered, found);
   const rest = blank(unpriced, findShortDates(unpriced));
-  const sums = found.map((sum, at) => ({
-    ...sum,
-    role: roleOf(shown, rest, sum, found[at - 1], found[at + 1]),
-  }));
+  const sums = withRoles(shown, rest, found);
   return { shown, skeleton, rest, moments, endings, sums, words: wordsOf(shown, rest) };
 }

@@ -30,7 +30,8 @@ export function blank(text: string, spans: readonly Span[], filler = BLANK): str
 // Rules look no further than this around a span, which keeps their time linear in the text.
 const REACH = 90;
 
-export const before = (text: string, { start }: Span): string =>
-  text.slice(Math.max(0, start - REACH), start);
+export const before = (text: string, { start }: Span, from = 0): string =>
+  text.slice(Math.max(from, start - REACH), start);
 
-export const after = (text: string, { end }: Span): string => text.slice(end, end + REACH);
+export const after = (text: string, { end }: Span, to = Infinity): string =>
+  text.slice(end, Math.min(to, end + REACH));

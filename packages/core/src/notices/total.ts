@@ -1,4 +1,5 @@
 import { decimalOf, decimalsOf, parseAmount, type Decimal } from '../money/index.ts';
+import { find } from './lexicon.ts';
 import type { Scan } from './scan.ts';
 import type { Sum } from './sums.ts';
 
@@ -29,3 +30,9 @@ export function amountOf(sum: Sum): Decimal | null {
 /** Whether a balance accompanies the sum that moved. */
 export const statesBalance = (...texts: Scan[]): boolean =>
   findTotal(...texts) !== undefined && texts.some(({ sums }) => sums.some(({ role }) => role === 'balance'));
+
+/** Where a report's closing remarks begin. */
+export function footerOf(text: Scan): number {
+  const from = findTotal(text)?.sum.end ?? Infinity;
+  return find(text.rest, 'footer').find(({ start }) => start >= from)?.start ?? text.rest.length;
+}

@@ -13,7 +13,7 @@ export interface Word extends Span {
 // prettier-ignore
 const BANK_TALK: Topic[] = [
   'card', 'account', 'number', 'endsIn', 'endingAfter', 'phone', 'balance', 'extra', 'term', 'balanceAfter', 'done', 'instalments',
-  'refund', 'cancelled', 'income', 'expense', 'movement', 'noParty', 'declined', 'at', 'toOrFrom',
+  'refund', 'cancelled', 'income', 'expense', 'movement', 'noParty', 'declined', 'negation', 'at', 'toOrFrom',
   'afterName', 'joiner', 'prose',
 ];
 
@@ -46,3 +46,6 @@ export function wordsOf(shown: string, rest: string): Word[] {
 }
 
 export const hasCapital = (text: string): boolean => text !== text.toLowerCase();
+
+/** As card networks write a shop's name. */
+export const isInCapitals = (text: string): boolean => /[A-ZА-Я]{3}/.test(text);

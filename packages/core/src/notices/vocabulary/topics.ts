@@ -79,6 +79,8 @@ export interface Vocabulary {
   /** Opens the closing remarks, such as what to do about fraud. */
   footer: string;
   declined: string;
+  /** Says that something did not happen, which need not be the payment. */
+  negation: string;
   /** Waits for the reader to approve or pay. */
   request: string;
   /** Has yet to happen, or sums up what has. */
@@ -101,6 +103,8 @@ export interface Vocabulary {
   afterName?: string;
   /** Before the name of the reader, or of the reader's card. */
   notParty: string;
+  /** Before a quoted note on what the money was for. */
+  memo?: string;
   /** Small words inside names. */
   joiner: string;
   /** Marks a title as the sender's own name. */
@@ -109,14 +113,20 @@ export interface Vocabulary {
   prose: string;
 }
 
-export type Topic = keyof Vocabulary;
+export type Topic = keyof Vocabulary | 'payment';
 
-/** Topics that take in the phrases of others. */
-export const INCLUDED: Partial<Record<Topic, Topic[]>> = {
-  income: ['received'],
-  expense: ['spent'],
-  done: ['received', 'spent', 'moved'],
-  movement: ['moved'],
-  noParty: ['cash'],
-  toOrFrom: ['to', 'from'],
-};
+/** The topics that are made of several lists. */
+const COMPOSED = {
+  income: ['income', 'received'],
+  expense: ['expense', 'spent'],
+  movement: ['movement', 'moved'],
+  payment: ['income', 'received', 'expense', 'spent', 'movement', 'moved', 'refund'],
+  done: ['done', 'received', 'spent', 'moved'],
+  noParty: ['noParty', 'cash'],
+  toOrFrom: ['toOrFrom', 'to', 'from'],
+} satisfies Partial<Record<Topic, (keyof Vocabulary)[]>>;
+
+const isComposed = (topic: Topic): topic is keyof typeof COMPOSED => topic in COMPOSED;
+
+export const listsOf = (topic: Topic): (keyof Vocabulary)[] =>
+  isComposed(topic) ? COMPOSED[topic] : [topic];
