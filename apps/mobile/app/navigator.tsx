@@ -101,6 +101,10 @@ const linking = { enabled: true, prefixes: [createURL('/')], config: { initialRo
 export function Navigator() {
   const { dark, accent, page, card, text, border, expense } = usePalette();
   const colors = { primary: accent, background: page, card, text, border, notification: expense };
+  // A page's title can be an account's name, which the lock must hide too.
+  const locked = useAppSelector(selectLocked);
+  const formatter = (options?: { title?: string }) =>
+    options?.title && !locked ? `${options.title} · Cardfold` : 'Cardfold';
   return (
     <Navigation theme={{ ...DefaultTheme, dark, colors }} linking={linking} documentTitle={{ formatter }} />
   );
