@@ -6,7 +6,7 @@ import { decimalMarkOf } from './format.ts';
 export type AmountProblem = 'required' | 'notANumber' | 'tooManyDecimals' | 'tooLarge';
 
 const LONGEST_TEXT = 64;
-const SYMBOL = `(?:[a-z]{0,2}[$¢-¥₠-⃀]|(?:${CURRENCY_CODES.join('|')}|euros?|tl|fr|kr|zł|руб|р)\\.?)`;
+const SYMBOL = `(?:[a-z]{0,2}[$¢-¥₠-⃀](?:US|CA|AU|GB)?|(?:${CURRENCY_CODES.join('|')}|euros?|tl|fr|kr|zł|руб|р)\\.?)`;
 const AMOUNT = new RegExp(`^([-+]?) ?${SYMBOL}? ?([-+]?) ?([\\d.,' ]*\\d[.,]?) ?${SYMBOL}?$`, 'i');
 // Thousands in threes, or in India's twos before the last three.
 const WHOLE = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}|[1-9]\d?(?:,\d\d)+,\d{3})$/;
@@ -31,7 +31,7 @@ export function parseAmount(
       tidy
         .replace(/[−–]/g, '-')
         .replaceAll('’', "'")
-        .replace(/(\d)[.,]-/, '$1'),
+        .replace(/(\d)[.,]-(?=\D*$)/, '$1'),
     ) ?? [];
   if (figure === undefined || (before && after)) return refuse('notANumber');
 
