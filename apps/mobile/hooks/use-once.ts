@@ -1,14 +1,20 @@
 import { useRef } from 'react';
 
-/** Guards against a double tap: work runs again only after it has finished and reported that it did not succeed. */
+/** Guards against a double tap: work runs again only after it has finished without success. */
 export function useOnce() {
   const taken = useRef(false);
-  return (work: () => Promise<boolean>): void => {
+  return (work: () => Promise<boolean>, onSuccess?: () => void): void => {
     if (taken.current) return;
     taken.current = true;
-    let succeeded = false;
-    void work()
-      .then((outcome) => (succeeded = outcome))
-      .finally(() => (taken.current = succeeded));
+    void work().then(
+      (succeeded) => {
+        taken.current = succeeded;
+        if (succeeded) onSuccess?.();
+      },
+      (error: unknown) => {
+        taken.current = false;
+        throw error;
+      },
+    );
   };
 }

@@ -20,12 +20,12 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   const once = useOnce();
 
   /** Checks the fields, then saves. Once `save` has given true, further taps do nothing. */
-  const submit = (save: (output: Output) => Promise<boolean>) =>
+  const submit = (save: (output: Output) => Promise<boolean>, onSaved?: () => void) =>
     once(async () => {
       const outcome = { saved: false };
       await handleSubmit(async (output) => void (outcome.saved = await save(output)))();
       return outcome.saved;
-    });
+    }, onSaved);
 
   return { control, setValue, getValues, setError, reset, submit, isDirty, isSubmitting };
 }

@@ -1,3 +1,7 @@
+import { CategoriesPage } from './categories';
+import { CategoryFormPage } from './category-form';
+
 export const categoryScreens = {
-  Categories: { screen: () => null, linking: 'settings/categories' },
+  Categories: { screen: CategoriesPage, linking: 'settings/categories' },
+  CategoryForm: { screen: CategoryFormPage, linking: 'settings/categories/edit' },
 };

@@ -1,3 +1,7 @@
+import { NotePage } from './note';
+import { NotesPage } from './notes';
+
 export const noteScreens = {
-  Notes: { screen: () => null, linking: 'notes' },
+  Notes: { screen: NotesPage, linking: 'notes' },
+  Note: { screen: NotePage, linking: 'notes/edit' },
 };

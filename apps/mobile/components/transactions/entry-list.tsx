@@ -8,11 +8,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ActionButton, Caption, Stack, Waiting } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { useCategories } from '@/hooks/use-categories';
 import { useDayName } from '@/hooks/use-day-name';
 import { useFormats } from '@/hooks/use-formats';
+import { useSearchNames } from '@/hooks/use-search-names';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectAccounts, selectLedger } from '@/src/store/selectors/books';
+import { selectLedger } from '@/src/store/selectors/books';
 import { selectToday } from '@/src/store/selectors/user';
 import { SwipeEntry } from './swipe-entry';
 import { useDeleteEntry } from './use-delete-entry';
@@ -48,9 +48,8 @@ export function EntryList({ filter, accountId, header, empty }: EntryListProps) 
   const { t } = useTranslation();
   const ledger = useAppSelector(selectLedger);
   const today = useAppSelector(selectToday);
-  const accounts = useAppSelector(selectAccounts);
   const synced = useAppSelector(({ replica }) => replica.complete);
-  const categories = useCategories().all;
+  const names = useSearchNames();
   const deleteEntry = useDeleteEntry();
   const list = useRef<FlashListRef<Item>>(null);
   const [unfolded, setUnfolded] = useState(false);
@@ -64,10 +63,6 @@ export function EntryList({ filter, accountId, header, empty }: EntryListProps) 
     if (rewinds) list.current?.scrollToTop();
   }, [asked, rewinds]);
 
-  const names = Object.fromEntries([
-    ...accounts.map(({ id, name }) => [id, name] as const),
-    ...categories.map(({ id, label }) => [id, label] as const),
-  ]);
   const folds = !filter.from && !filter.to && !filter.query;
   const later = folds ? findEntries(ledger, { ...filter, from: plusDays(today, 1) }) : [];
   const rows = findEntries(ledger, folds && !unfolded ? { ...filter, to: today } : filter, names, limit);

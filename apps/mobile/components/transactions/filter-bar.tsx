@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAccountChoices } from '@/components/accounts/use-account-choices';
-import { ChoicePanel, Pill, Tile, type Choice } from '@/components/ui';
+import { categoryChoice } from '@/components/categories/category-choice';
+import { ChoicePanel, Pill, type Choice } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useCategories } from '@/hooks/use-categories';
 import { useIsWide } from '@/hooks/use-look';
@@ -62,11 +63,7 @@ export function FilterBar({ filter, onChange, onClear }: FilterBarProps) {
     value,
     label,
   }));
-  const categories = useCategories().all.map(({ id, label, icon, color }) => ({
-    value: id,
-    label,
-    leading: <Tile icon={icon} color={color} size={36} />,
-  }));
+  const categories = useCategories().all.map(categoryChoice);
   const dated = Boolean(filter.from ?? filter.to);
 
   return (

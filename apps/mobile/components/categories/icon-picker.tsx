@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { FieldFrame, IconButton, Inline, Surface } from '@/components/ui';
+
+// prettier-ignore
+const ICONS = [
+  'pricetag', 'basket', 'restaurant', 'cafe', 'wine', 'bus', 'car', 'bicycle', 'airplane', 'bag-handle',
+  'shirt', 'home', 'hammer', 'flash', 'wifi', 'phone-portrait', 'medkit', 'barbell', 'cut', 'game-controller',
+  'film', 'musical-notes', 'book', 'school', 'balloon', 'paw', 'flower', 'heart', 'umbrella', 'receipt',
+  'briefcase', 'storefront', 'gift', 'trending-up', 'cash', 'shapes',
+] as const;
+
+export function IconPicker({ value, onChange }: { value: string; onChange: (icon: string) => void }) {
+  const { t } = useTranslation();
+  return (
+    <FieldFrame label={t('categories.icon')}>
+      <Surface>
+        <Inline wrap gap="xs" role="radiogroup" aria-label={t('categories.icon')}>
+          {ICONS.map((icon) => (
+            <IconButton
+              key={icon}
+              role="radio"
+              aria-checked={icon === value}
+              filled={icon === value}
+              icon={icon}
+              tone="secondary"
+              label={t(`categories.icons.${icon}`)}
+              onPress={() => onChange(icon)}
+            />
+          ))}
+        </Inline>
+      </Surface>
+    </FieldFrame>
+  );
+}
