@@ -38,7 +38,9 @@ test('a purchase in three instalments, through closing, a part payment, the due 
     await button(page, 'Save').click();
     await expect(page.getByRole('alert')).toHaveText(['Choose a day.', 'Choose a day.']);
     await chooseFrom(page, 'Statement day', '15');
-    await chooseFrom(page, 'Due day', '25');
+    await button(page, /^Due day:/).click();
+    await expectAccessible(page);
+    await radio(page, '25').click();
     await expect(shown(page, 'Current period: Feb 16 – Mar 15, due Mar 25')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Save').click();
@@ -49,8 +51,8 @@ test('a purchase in three instalments, through closing, a part payment, the due 
     await button(page, 'Add entry to this account').click();
     await tapKeys(page, '600');
     await chooseFrom(page, 'Instalments', '3');
-    await expectAccessible(page);
     await button(page, 'Done').click();
+    await expectAccessible(page);
     await expect(shown(page, '3 × €200.00, March to May')).toBeVisible();
     await expect(page.getByTestId('card-hint')).toHaveText('€400.00 of limit left · first due Mar 25');
     await saveEntry(page);
@@ -59,9 +61,7 @@ test('a purchase in three instalments, through closing, a part payment, the due 
     await expectAccessible(page);
     for (const [at, month] of ['March', 'April', 'May'].entries()) {
       await expect(statement(page)).toContainText(new RegExp(`${month} 2027.*Statement total€200.00`));
-      await expect(
-        button(page, new RegExp(`${at + 1}\\/3.*200.00.*${month.slice(0, 3)}|1\\/3.*Today`)),
-      ).toBeVisible();
+      await expect(button(page, new RegExp(`${at + 1}\\/3 −€200.00`))).toBeVisible();
       await button(page, 'Next statement').click();
     }
   });

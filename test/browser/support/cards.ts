@@ -3,7 +3,7 @@ import { newPlan } from '@cardfold/core/cards';
 import { nextId } from '../../../packages/core/test/builders.ts';
 import { button } from './entry.ts';
 
-export { aCard, aPayment } from '../../../packages/core/test/card-builders.ts';
+export { aCard } from '../../../packages/core/test/card-builders.ts';
 
 /** By default 600.00 in three instalments on 10 March. */
 export const aPlan = (card, terms = {}, details = { note: 'Sofa' }) =>

@@ -7,6 +7,7 @@ import {
   type Card,
   type PaymentInput,
 } from '@cardfold/core/cards';
+import { rowsWritten } from '@cardfold/core/entry';
 import { editableAmount } from '@cardfold/core/money';
 import type { Account } from '@cardfold/core/rows';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
@@ -18,6 +19,7 @@ import { useAccountAccess } from '@/components/accounts/use-account-access';
 import { useAccountChoices } from '@/components/accounts/use-account-choices';
 import { PaymentChoices } from '@/components/cards/payment-choices';
 import { useCard, usePosition } from '@/components/cards/use-card';
+import { useOpeningQuestion } from '@/components/entry/use-opening-question';
 import {
   ActionButton,
   EmptyNotice,
@@ -40,6 +42,7 @@ import { selectRates, selectToday } from '@/src/store/selectors/user';
 function PaymentForm({ card, payers }: { card: Card; payers: Account[] }) {
   const { t } = useTranslation();
   const { money, locale } = useFormats();
+  const askAboutOpening = useOpeningQuestion();
   const save = useSave();
   const ledger = useAppSelector(selectLedger);
   const today = useAppSelector(selectToday);
@@ -66,7 +69,9 @@ function PaymentForm({ card, payers }: { card: Card; payers: Account[] }) {
   const finish = () =>
     submit(async (payment) => {
       const edit = recordPayment(card, { ...payment, id });
-      const saved = edit.ok && (await save(edit.value, t('payment.recorded')));
+      const corrections = edit.ok && (await askAboutOpening(rowsWritten(edit.value)));
+      if (!corrections) return false;
+      const saved = await save([...edit.value, ...corrections], t('payment.recorded'));
       if (saved) leave();
       return saved;
     });

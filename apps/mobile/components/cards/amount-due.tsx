@@ -16,7 +16,7 @@ export function AmountDue({ card, position }: { card: Card; position: Position }
   const { money, day } = useFormats();
   const { distance } = useCardWords();
   const { mayAdd } = useAccountAccess(card);
-  const { last, amountDue, minimum, overdue, nextPayment, used } = position;
+  const { last, amountDue, minimum, overdue, nextPayment, scheduled, used } = position;
   const { currency } = card;
   const late = last.status === 'overdue';
 
@@ -29,14 +29,14 @@ export function AmountDue({ card, position }: { card: Card; position: Position }
           </Caption>
           {last.closingDebt > 0 && <StatusBadge bill={last} />}
         </Inline>
-        {amountDue > 0 ? (
+        {amountDue > 0 && (
           <>
             <Money size={28} tone={late ? 'expense' : 'text'} minor={amountDue} currency={currency} />
             <Label variant="detail" tone={late ? 'expense' : 'secondary'}>
               {`${t('cards.dueOn', { date: day(last.due) })} · ${distance(last.due)}`}
             </Label>
           </>
-        ) : null}
+        )}
       </View>
       {amountDue === 0 && (
         <View>
@@ -59,6 +59,7 @@ export function AmountDue({ card, position }: { card: Card; position: Position }
           {t('cards.minimumMet')}
         </Label>
       )}
+      {scheduled > 0 && <FigureLine label={t('cards.scheduled')} minor={scheduled} currency={currency} />}
       {overdue && !late && (
         <Banner
           icon="alert-circle"

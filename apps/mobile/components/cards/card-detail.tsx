@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountAccess } from '@/components/accounts/use-account-access';
+import { CardReminderSwitch } from '@/components/reminders/card-reminder-switch';
 import { Columns, ListItem, ListSurface, Section } from '@/components/ui';
 import { useIsWide } from '@/hooks/use-look';
 import { AmountDue } from './amount-due';
@@ -60,6 +61,11 @@ export function CardDetail({ card }: { card: Card }) {
           <CardFace card={card} current={position.current} />
           <LimitSummary card={card} position={position} />
           <AmountDue card={card} position={position} />
+          {!card.archived && (
+            <ListSurface>
+              <CardReminderSwitch card={card} />
+            </ListSurface>
+          )}
           {wide && upkeep}
         </>
       }

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccountAccess } from '@/components/accounts/use-account-access';
 import { EntryItem } from '@/components/transactions/entry-item';
+import { useShowEntries } from '@/components/transactions/filter-params';
 import {
   Badge,
   Inline,
@@ -114,6 +115,7 @@ export function StatementView({ card, month, onStep }: StatementViewProps) {
   const navigation = useNavigation();
   const { day } = useFormats();
   const { statementName, span } = useCardWords();
+  const showEntries = useShowEntries();
   const { isOwner } = useAccountAccess(card);
   const ledger = useAppSelector(selectLedger);
   const today = useAppSelector(selectToday);
@@ -156,6 +158,7 @@ export function StatementView({ card, month, onStep }: StatementViewProps) {
         )}
       </Surface>
       {statement && <Rows key={month} card={card} statement={statement} />}
+      <LinkButton label={t('cards.allEntries')} onPress={() => showEntries({ accountIds: [card.id] })} />
     </Section>
   );
 }

@@ -12,8 +12,7 @@ export function useCardWords() {
   const formats = useFormats();
   const today = useAppSelector(selectToday);
 
-  const month = (name: Month, style: DateStyle = formats.isThisYear(name) ? 'month' : 'monthYear') =>
-    formats.day(daysOfMonth(name).from, style);
+  const month = (name: Month, style: DateStyle) => formats.day(daysOfMonth(name).from, style);
 
   /** "3 × €200.00", or "2 × €33.33 + €33.34". */
   const amounts = (card: Card, rows: readonly Transaction[]) =>
@@ -35,10 +34,13 @@ export function useCardWords() {
     },
     /** The amounts, with the first and last statement that hold them. */
     schedule(card: Card, rows: readonly Transaction[]): string {
-      const [first, last] = [rows[0], rows[rows.length - 1]].map(
-        (row) => row && month(periodHolding(card, row.date).month),
+      const [from, to] = [rows[0], rows[rows.length - 1]].map(
+        (row) => row && periodHolding(card, row.date).month,
       );
-      return `${amounts(card, rows)}, ${first === last ? first : t('plans.months', { first, last })}`;
+      if (!from || !to) return '';
+      const style = formats.isThisYear(from) && formats.isThisYear(to) ? 'month' : 'monthYear';
+      const [first, last] = [month(from, style), month(to, style)];
+      return `${amounts(card, rows)}, ${from === to ? first : t('plans.months', { first, last })}`;
     },
   };
 }

@@ -54,7 +54,7 @@ export function AmountDisplay({ entry, paid, problems, active, onActivate }: Amo
       ? money(0, currency).replace(/0([.,]0+)?/, readable(typed) || '0')
       : typed || '0';
 
-  const preview = card && input.instalments > 1 && written.length > 0 && schedule(card, written);
+  const preview = card && input.instalments > 1 && schedule(card, written);
 
   function advice() {
     const currency = (active === 'received' ? exchange?.to : account)?.currency;
@@ -110,7 +110,7 @@ export function AmountDisplay({ entry, paid, problems, active, onActivate }: Amo
         <Label
           variant="small"
           centered
-          tone={problem ? 'expense' : line === preview ? 'accent' : 'secondary'}
+          tone={problem ? 'expense' : preview && line === preview ? 'accent' : 'secondary'}
           role={problem ? 'alert' : undefined}
           style={styles.advice}
         >

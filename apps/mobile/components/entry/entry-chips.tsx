@@ -30,6 +30,7 @@ export function EntryChips({
   const { instalments, firstIndex } = input;
   const split = firstIndex > 1 ? `${firstIndex}/${instalments}` : `${instalments}×`;
 
+  // With a fourth chip, the date gives up its icon and the note its words, so that the card's name fits.
   return (
     <>
       <Inline style={styles.chips}>
@@ -43,14 +44,14 @@ export function EntryChips({
           />
         )}
         <Pill
-          icon="calendar-outline"
+          icon={maySplit ? undefined : 'calendar-outline'}
           label={date}
           aria-label={`${t('common.date')}: ${date}`}
           onPress={() => setOpen('date')}
         />
         {maySplit && (
           <Pill
-            icon="layers-outline"
+            icon={firstIndex > 1 ? undefined : 'layers-outline'}
             label={split}
             aria-label={`${t('plans.instalments')}: ${split}`}
             active={instalments > 1}
@@ -59,7 +60,6 @@ export function EntryChips({
         )}
         <Pill
           icon={maySplit && input.note ? 'create' : 'create-outline'}
-          // Four named chips don't fit a phone's width.
           label={maySplit ? undefined : input.note || t('entry.note')}
           aria-label={input.note ? `${t('entry.note')}: ${input.note}` : t('entry.note')}
           active={input.note !== ''}

@@ -20,4 +20,6 @@ export interface EntrySeed {
   instalments?: number;
   /** Runs once the entry is on disk, with its row or its first instalment. */
   onSaved?: (row: Transaction) => Promise<unknown>;
+  /** Runs if the saved entry is undone. */
+  onUndone?: () => Promise<unknown>;
 }

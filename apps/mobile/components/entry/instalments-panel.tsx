@@ -17,7 +17,7 @@ export function InstalmentsPanel({
   const { instalments: count, firstIndex } = input;
   const running = firstIndex > 1;
   const step = (by: number) => () => change({ firstIndex: firstIndex + by });
-  const preview = card && count > 1 && written.length > 0 && schedule(card, written);
+  const preview = card && count > 1 && schedule(card, written);
 
   return (
     <Panel title={t('plans.instalments')} onClose={onClose}>

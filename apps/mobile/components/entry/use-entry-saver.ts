@@ -1,26 +1,22 @@
-import {
-  notesFollowing,
-  openingCorrections,
-  rowsWritten,
-  wholePlanCorrection,
-  type EntryEdit,
-} from '@cardfold/core/entry';
+import { notesFollowing, rowsWritten, type EntryEdit } from '@cardfold/core/entry';
 import type { Change } from '@cardfold/core/rows';
 import { useTranslation } from 'react-i18next';
 import { useCardWords } from '@/components/cards/use-card-words';
 import { useAsk } from '@/components/ui';
 import { useAttempt, useSave } from '@/hooks/use-save';
 import { useApp } from '@/hooks/use-store';
-import { selectBooks, selectTables } from '@/src/store/selectors/books';
+import { selectTables } from '@/src/store/selectors/books';
 import type { EntrySeed } from './entry-seed';
 import type { EntryState } from './use-entry-input';
+import { useOpeningQuestion } from './use-opening-question';
 
 /** Saves a finished entry, first asking what only the user can know. Tells whether it was saved. */
-export function useEntrySaver({ row: opened, onSaved }: EntrySeed, { card, stored }: EntryState) {
+export function useEntrySaver({ onSaved, onUndone }: EntrySeed, { card, stored }: EntryState) {
   const { t } = useTranslation();
   const { store } = useApp();
   const { amounts } = useCardWords();
   const ask = useAsk();
+  const askAboutOpening = useOpeningQuestion();
   const save = useSave();
   const attempt = useAttempt();
 
@@ -44,34 +40,13 @@ export function useEntrySaver({ row: opened, onSaved }: EntrySeed, { card, store
     });
   }
 
-  async function chooseCorrections(changes: Change[]): Promise<Change[] | null> {
-    const { tables, userId } = selectBooks(store.getState());
-    const rows = rowsWritten(changes);
-    const early = openingCorrections(rows, stored.rows, tables.account, userId);
-    const whole = card && !opened ? wholePlanCorrection(rows, card, userId) : [];
-    const ofPlan = whole.length > 0;
-    const included = [
-      { value: whole, label: t('plans.openingWhole') },
-      { value: early, label: t(ofPlan ? 'plans.openingPast' : 'entry.earlyIncluded') },
-    ].filter(({ value }) => value.length > 0);
-    if (included.length === 0) return [];
-    return ask<Change[]>({
-      title: t(ofPlan ? 'plans.openingTitle' : 'entry.earlyTitle'),
-      message: t(ofPlan ? 'plans.openingMessage' : 'entry.earlyMessage'),
-      choices: [
-        ...included,
-        { value: [], label: t(ofPlan ? 'plans.openingNone' : 'entry.earlyNotIncluded') },
-      ],
-    });
-  }
-
   return async (edit: EntryEdit): Promise<boolean> => {
     const changes = await chooseReach(edit);
-    const corrections = changes && (await chooseCorrections(changes));
+    const corrections = changes && (await askAboutOpening(rowsWritten(changes), stored.rows));
     if (!changes || !corrections) return false;
 
     const notes = notesFollowing(changes, selectTables(store.getState()).note);
-    const saved = await save([...changes, ...corrections, ...notes], t('entry.saved'));
+    const saved = await save([...changes, ...corrections, ...notes], t('entry.saved'), onUndone);
     const [first] = rowsWritten(changes);
     if (saved && onSaved && first) await attempt(onSaved(first));
     return saved;

@@ -14,12 +14,12 @@ const { periods = [], instalments = [], positions = [] } = JSON.parse(readFileSy
 const minor = (text, { currency }) => fitToCurrency(text, currency).value;
 const decimal = (text, card) => decimalOf(minor(text, card), card.currency);
 
-const cardOf = ({ limit, openingDebt = '0', openingBilled = '0', ...fields }) =>
+const cardOf = ({ limit, openingDebt = '0', openingBilled = null, ...fields }) =>
   aCard({
     ...fields,
     creditLimit: decimal(limit, fields),
     openingBalance: decimalOf(negate(minor(openingDebt, fields)), fields.currency),
-    openingBilled: decimal(openingBilled, fields),
+    openingBilled: openingBilled && decimal(openingBilled, fields),
   });
 
 function rowsOf(card, { kind, date, instalments: count = 1, ...entry }) {
@@ -40,7 +40,7 @@ const inDecimals = (figures, { currency }) =>
   Object.fromEntries(
     Object.entries(figures).map(([key, value]) => [
       key,
-      typeof value === 'number' ? decimalOf(value, currency) : value,
+      typeof value === 'number' && key !== 'usage' ? decimalOf(value, currency) : value,
     ]),
   );
 

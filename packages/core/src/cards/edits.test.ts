@@ -160,6 +160,13 @@ describe('what to pay', () => {
     });
   });
 
+  test('a payment dated later is told apart from one that has paid', () => {
+    expect(positionWith([aPayment(strict, '500.04', '2027-03-25')])).toMatchObject({
+      amountDue: 50004,
+      scheduled: 50004,
+    });
+  });
+
   test('a statement shows how its closing debt came about', () => {
     const later = anEntry(strict, '30.00', { date: '2027-04-01' });
     const ledger = ledgerOf([purchase, refund('20.00'), aPayment(strict, '100.00', '2027-03-20'), later]);
@@ -197,13 +204,20 @@ describe('matching the bank', () => {
     }
   });
 
-  test.each(['2027-03-01', '2027-03-17', '2027-05-01'])(
+  test('purchases that were paid before the card was added bring nothing due', () => {
+    const owing = aCard({ openedOn: '2027-03-28', openingBalance: '-150.00' });
+    const rows = [anEntry(owing, '800.00', { date: '2027-03-01' })];
+    const position = cards.positionOf(cards.withoutInOpening(owing, rows), ledgerOf(rows), '2027-03-28');
+    expect(position).toMatchObject({ used: 15000, amountDue: 0, overdue: null });
+  });
+
+  test.each(['2027-01-05', '2027-03-01', '2027-03-17', '2027-05-01'])(
     'a charge on %s that the opening debt included moves neither used nor due',
     (date) => {
       const owing = aCard({ openedOn: '2027-03-18', openingBalance: '-400.00', openingBilled: '250.00' });
       const rows = [anEntry(owing, '100.00', { date })];
       const position = cards.positionOf(cards.withoutInOpening(owing, rows), ledgerOf(rows), '2027-03-20');
-      expect(position).toMatchObject({ used: 40000, amountDue: 25000 });
+      expect(position).toMatchObject({ used: 40000, amountDue: 25000, overdue: null });
     },
   );
 });

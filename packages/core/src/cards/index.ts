@@ -1,7 +1,7 @@
 export * from './card.ts';
 export * from './date-edits.ts';
-export { runningTerms, scheduleOf, type Instalment, type Terms, type TermsProblem } from './instalments.ts';
-export { openedOnOf, openingDebtOf, withoutInOpening } from './opening.ts';
+export { runningTerms, type Terms, type TermsProblem } from './instalments.ts';
+export { openedOnOf, withoutInOpening } from './opening.ts';
 export * from './forms.ts';
 export * from './payments.ts';
 export {
@@ -14,15 +14,7 @@ export {
   type Period,
   type StatementDates,
 } from './periods.ts';
-export {
-  deletePlan,
-  editPlan,
-  newPlan,
-  payOffPlan,
-  replacePlan,
-  type AbsorbProblem,
-  type PlanDetails,
-} from './plan-edits.ts';
+export { deletePlan, editPlan, newPlan, payOffPlan, replacePlan, type AbsorbProblem } from './plan-edits.ts';
 export {
   equalRuns,
   instalmentLabel,
@@ -31,7 +23,6 @@ export {
   runningPlans,
   sumOfRows,
   type Purchase,
-  type RunningPlan,
 } from './plans.ts';
 export { positionOf, purchaseOutlook, type Position } from './position.ts';
 export {

@@ -8,20 +8,26 @@ import { periodBefore, type Period } from './periods.ts';
 /** A row that does not say when its balance was true was last known true when it was written. */
 export const openedOnOf = (account: Account): Day => account.openedOn ?? account.updatedAt.slice(0, 10);
 
-/** What was owed when the card was added. `unbilled` is negative for a card that began in credit. */
+/** The last statement that closed before the card was added. */
+const openingStatement = (card: Card): Period => periodBefore(card, openedOnOf(card));
+
+/** What was owed when the card was added. A negative `billed` is money that the card had already received. */
 export function openingDebtOf(card: Card): { billed: Minor; unbilled: Minor } {
   const debt = negate(minorOf(card.openingBalance));
-  const billed = Math.max(0, Math.min(debt, minorOf(card.openingBilled ?? '0')));
+  const billed = Math.min(debt, minorOf(card.openingBilled ?? '0'));
   return { billed, unbilled: debt - billed };
 }
 
 /** The part of the opening debt that a statement carries. */
 export function openingDebtIn(card: Card, { month }: Period): Minor {
   const { billed, unbilled } = openingDebtOf(card);
-  if (unbilled < 0) return unbilled;
-  const billedIn = periodBefore(card, openedOnOf(card)).month;
-  return (month >= billedIn ? billed : 0) + (month > billedIn ? unbilled : 0);
+  const billedIn = openingStatement(card).month;
+  return (month >= billedIn || billed < 0 ? billed : 0) + (month > billedIn ? unbilled : 0);
 }
+
+/** Once the user has said what was billed when they added the card, no older statement asks for anything. */
+export const isSuperseded = (card: Card, { month }: Period): boolean =>
+  card.openingBilled !== null && month < openingStatement(card).month;
 
 /**
  * The account with rows taken out of an opening balance that already included them, so that adding
@@ -32,7 +38,8 @@ export function withoutInOpening(account: Account, rows: readonly Transaction[])
   const openingBalance = decimalOf(minorOf(account.openingBalance) - effectOf(rows), account.currency);
   if (!isCard(account)) return { ...account, openingBalance };
 
-  const { closes } = periodBefore(account, openedOnOf(account));
+  const { closes } = openingStatement(account);
   const billed = openingDebtOf(account).billed + effectOf(rows.filter(({ date }) => date <= closes));
-  return { ...account, openingBalance, openingBilled: decimalOf(Math.max(0, billed), account.currency) };
+  const debt = negate(minorOf(openingBalance));
+  return { ...account, openingBalance, openingBilled: decimalOf(Math.min(debt, billed), account.currency) };
 }

@@ -1,4 +1,4 @@
-import { LAST_DAY, type Day } from '../calendar/index.ts';
+import { LAST_DAY, plusDays, type Day } from '../calendar/index.ts';
 import type { Ledger } from '../ledger/index.ts';
 import { minorOf, negate, scaleAmount, type Minor } from '../money/index.ts';
 import { movementThrough } from './activity.ts';
@@ -24,6 +24,8 @@ export interface Position {
   amountDue: Minor;
   /** What is left of the minimum payment, or null for a card without one. */
   minimum: Minor | null;
+  /** Payments dated after today, which have paid nothing yet. */
+  scheduled: Minor;
   /** The first statement, from the last closed one on, with something `remaining`. It may still be open. */
   nextPayment: Bill | null;
   /** The latest overdue statement, whose `remaining` is all the debt that is late. */
@@ -74,6 +76,7 @@ export function positionOf(card: Card, ledger: Ledger, today: Day): Position {
     last,
     amountDue: last.remaining,
     minimum: card.minimumPercent === null ? null : minimumOf(card.minimumPercent, last, payments),
+    scheduled: activityOf(card.id, ledger, plusDays(today, 1), LAST_DAY).payments,
     nextPayment: next.remaining > 0 ? next : null,
     overdue: pastDue.remaining > 0 ? pastDue : null,
   };

@@ -4,7 +4,7 @@ import type { Minor } from '../money/index.ts';
 import type { Id, Transaction } from '../rows/index.ts';
 import { cardRows, movementThrough } from './activity.ts';
 import type { Card } from './card.ts';
-import { openedOnOf, openingDebtIn, openingDebtOf } from './opening.ts';
+import { isSuperseded, openedOnOf, openingDebtIn, openingDebtOf } from './opening.ts';
 import { periodHolding, periodOf, shiftPeriod, type Period } from './periods.ts';
 
 export type StatementStatus = 'upcoming' | 'open' | 'due' | 'partPaid' | 'overdue' | 'paid';
@@ -39,7 +39,8 @@ export function billOf(card: Card, ledger: Ledger, period: Period, today: Day): 
   const atClosing = movementThrough(card.id, ledger, period.closes);
   const charged = openingDebtIn(card, period) + atClosing.charged;
   const closingDebt = charged - atClosing.received;
-  const remaining = Math.max(0, charged - movementThrough(card.id, ledger, today).received);
+  const unpaid = charged - movementThrough(card.id, ledger, today).received;
+  const remaining = isSuperseded(card, period) ? 0 : Math.max(0, unpaid);
 
   const statusOf = (): StatementStatus => {
     if (today < period.opens) return 'upcoming';

@@ -18,7 +18,7 @@ import {
 import type { Ledger, Table } from '../ledger/index.ts';
 import { decimalOf, minorOf, type Minor } from '../money/index.ts';
 import { accept, refuse, type Result } from '../result/index.ts';
-import { derivedId, erase, put, type Change, type Transaction } from '../rows/index.ts';
+import { erase, put, type Change, type Transaction } from '../rows/index.ts';
 import { inputOf, type EntryContext, type EntryInput, type EntryProblems } from './input.ts';
 
 export type Split = Pick<EntryInput, 'instalments' | 'firstIndex'>;
@@ -124,7 +124,7 @@ function editOf(
   if (stored.plan) return purchaseEdit(card, stored, row, split, today);
 
   const { categoryId, note, source } = row;
-  const plan = newPlan(card, derivedId('plan', row.id), termsOf(row, split), { categoryId, note, source });
+  const plan = newPlan(card, row.id, termsOf(row, split), { categoryId, note, source });
   if (!plan.ok) return plan;
   return accept({ changes: [...plan.value, ...stored.rows.map((old) => erase('transaction', old))] });
 }
@@ -141,7 +141,9 @@ export function entryEditOf(...entry: Parameters<typeof editOf>): Result<EntryEd
 export function notesFollowing(changes: readonly Change[], notes: Table<'note'>): Change[] {
   const transactionId = rowsWritten(changes)[0]?.id ?? null;
   return Object.values(notes)
-    .filter((note) => changes.some(({ row }) => row.deleted && row.id === note.transactionId))
+    .filter((note) =>
+      changes.some(({ kind, row }) => kind === 'transaction' && row.deleted && row.id === note.transactionId),
+    )
     .map((note) => put('note', { ...note, transactionId }));
 }
 
