@@ -8,16 +8,16 @@ import type {
 
 const GRANT = 'dev/notification-access';
 
-export const SAMPLE_APPS = ['Demo Bank', 'Demo Wallet', 'Messages', 'Chat'];
-
 const appNamed = (name: string): SourceApp => ({
   id: `com.example.${name.toLowerCase().replace(/\s/g, '')}`,
   name,
 });
 
+export const DEMO_BANK = appNamed('Demo Bank');
+
 /** Plays Android. Only the permission outlives a reload: the notification tray is in memory. */
 class StandInSource implements NotificationSource {
-  private readonly installed = new Set(SAMPLE_APPS);
+  private readonly installed = new Set([DEMO_BANK.name, 'Demo Wallet', 'Messages', 'Chat']);
   private readonly tray: PostedNotification[] = [];
   private listed: string[] = [];
   private bound = true;

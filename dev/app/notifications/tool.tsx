@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton, Banner, Inline, ListSurface, Pill, SwitchItem, TextBox } from '@/components/ui';
-import { useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { listApp, switchDrafting } from '@/src/store/actions/drafts';
 import { selectListenedApps } from '@/src/store/selectors/drafts';
-import { notificationSource, SAMPLE_APPS } from './source';
+import { DEMO_BANK, notificationSource } from './source';
 
 const SAMPLES = {
   Purchase: 'Card spend 45.00 TRY at Market',
@@ -14,13 +15,19 @@ const SAMPLES = {
 
 /** Posts a notification as any app, and plays the system's part. */
 export function NotificationTool() {
+  const dispatch = useAppDispatch();
   const listed = useAppSelector(selectListenedApps);
   const status = useAppSelector(({ drafts }) => drafts.status);
-  const [app, setApp] = useState(listed[0]?.name ?? SAMPLE_APPS[0] ?? '');
+  const [app, setApp] = useState((listed[0] ?? DEMO_BANK).name);
   const [title, setTitle] = useState('');
   const [text, setText] = useState(SAMPLES.Purchase);
   const [outcome, setOutcome] = useState<string | null>(null);
 
+  const setUp = async () => {
+    await notificationSource.setGranted(true);
+    await dispatch(switchDrafting(true));
+    await dispatch(listApp(DEMO_BANK, true));
+  };
   const post = async () => {
     setOutcome(null);
     setOutcome(await notificationSource.post(app.trim(), { title, text }));
@@ -31,7 +38,8 @@ export function NotificationTool() {
       {listed.length === 0 && (
         <Banner
           tone="warning"
-          message="First turn on Settings → Drafts from notifications, and add an app there."
+          message="Drafting is off, or has no bank app. Users set it up in Settings."
+          action={{ label: 'Set it up for me', onPress: () => void setUp() }}
         />
       )}
       <TextBox label="From app" value={app} onChangeText={setApp} />

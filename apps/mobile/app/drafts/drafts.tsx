@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftItem } from '@/components/drafts/draft-item';
 import { DraftWarnings, NoDrafts } from '@/components/drafts/draft-states';
+import { useDiscard } from '@/components/drafts/use-discard';
 import { IconButton, Label, Page, Stack, Waiting } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/use-store';
@@ -12,6 +13,7 @@ import { selectReviews } from '@/src/store/selectors/drafts';
 export function DraftsPage() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const discard = useDiscard();
   const reviews = useAppSelector(selectReviews);
   const synced = useAppSelector(({ replica }) => replica.complete);
 
@@ -48,7 +50,7 @@ export function DraftsPage() {
           }
           renderItem={({ item }) => (
             <View style={styles.item}>
-              <DraftItem review={item} />
+              <DraftItem review={item} onDiscard={() => void discard(item.draft)} />
             </View>
           )}
         />

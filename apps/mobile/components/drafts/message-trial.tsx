@@ -24,7 +24,7 @@ function Outcome({ reading }: { reading: Reading }) {
         payment={reading.payment}
         paid={paidOf(reading.payment, mainCurrency)}
         leading={<Tile icon="checkmark" tone="income" />}
-        detail={t('drafting.trial.draft')}
+        origin={t('drafting.trial.draft')}
       />
     </Surface>
   );
