@@ -5,7 +5,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ActionButton, Caption, Stack, Waiting } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useDayName } from '@/hooks/use-day-name';
@@ -14,6 +13,7 @@ import { useSearchNames } from '@/hooks/use-search-names';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectLedger } from '@/src/store/selectors/books';
 import { selectToday } from '@/src/store/selectors/user';
+import { DragRoot } from './drag-area';
 import { SwipeEntry } from './swipe-entry';
 import { useDeleteEntry } from './use-delete-entry';
 
@@ -70,9 +70,10 @@ export function EntryList({ filter, accountId, header, empty }: EntryListProps) 
   const loading = !mayBeMore && !(synced && isLoaded(ledger, filter));
 
   return (
-    <GestureHandlerRootView>
+    <DragRoot>
       <FlashList
         ref={list}
+        testID="entry-list"
         data={withDayCaptions(rows)}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
@@ -113,7 +114,7 @@ export function EntryList({ filter, accountId, header, empty }: EntryListProps) 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-    </GestureHandlerRootView>
+    </DragRoot>
   );
 }
 

@@ -1,15 +1,14 @@
 import { mayEditEntry } from '@cardfold/core/entry';
 import type { Id, Transaction } from '@cardfold/core/rows';
-import { useNavigation } from '@react-navigation/native';
 import { memo, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Glyph, IconButton, Surface } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectRoles } from '@/src/store/selectors/books';
+import { DragArea } from './drag-area';
 import { EntryItem } from './entry-item';
 
 const DELETE_BEYOND = -110;
@@ -24,11 +23,9 @@ interface SwipeEntryProps {
 export const SwipeEntry = memo(function SwipeEntry({ row, accountId, onDelete }: SwipeEntryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const wide = useIsWide();
   const editable = useAppSelector((state) => mayEditEntry(row, selectRoles(state)));
   const [shift] = useState(() => new Animated.Value(0));
-  // A mouse ends a swipe with a click, which must not open the entry.
   const [swiping, setSwiping] = useState(false);
 
   // The list reuses this card for another row.
@@ -38,17 +35,12 @@ export const SwipeEntry = memo(function SwipeEntry({ row, accountId, onDelete }:
     Animated.timing(shift, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start(() =>
       setSwiping(false),
     );
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(editable)
-    .activeOffsetX(-12)
-    .failOffsetY([-12, 12])
-    .onStart(() => setSwiping(true))
-    .onUpdate(({ translationX }) => shift.setValue(Math.min(translationX, 0)))
-    .onEnd(({ translationX }, finished) => {
-      if (finished && translationX < DELETE_BEYOND) void onDelete(row).then(settle);
-      else settle();
-    });
+  const drag = (distance: number) => {
+    setSwiping(true);
+    shift.setValue(Math.min(distance, 0));
+  };
+  const release = (distance: number) =>
+    distance < DELETE_BEYOND ? void onDelete(row).then(settle) : settle();
 
   return (
     <View style={styles.slot}>
@@ -57,15 +49,11 @@ export const SwipeEntry = memo(function SwipeEntry({ row, accountId, onDelete }:
           <Glyph icon="trash" size={22} tone="onFill" />
         </View>
       )}
-      <GestureDetector gesture={swipe} touchAction="pan-y">
+      <DragArea enabled={editable} onDrag={drag} onRelease={release}>
         <Animated.View style={{ transform: [{ translateX: shift }] }}>
           <Surface style={styles.card}>
             <View style={styles.entry}>
-              <EntryItem
-                row={row}
-                accountId={accountId}
-                onPress={() => !swiping && navigation.navigate('Entry', { id: row.id })}
-              />
+              <EntryItem row={row} accountId={accountId} />
             </View>
             {wide && (
               <IconButton
@@ -73,13 +61,13 @@ export const SwipeEntry = memo(function SwipeEntry({ row, accountId, onDelete }:
                 tone="secondary"
                 label={t('entry.delete')}
                 disabled={!editable}
-                onPress={() => !swiping && void onDelete(row)}
+                onPress={() => void onDelete(row)}
                 style={styles.bin}
               />
             )}
           </Surface>
         </Animated.View>
-      </GestureDetector>
+      </DragArea>
     </View>
   );
 });

@@ -39,3 +39,14 @@ export interface RowRef {
 export const put = <K extends Kind>(kind: K, row: RowOf<K>) => ({ kind, row }) as Change;
 
 export const erase = <K extends Kind>(kind: K, row: RowOf<K>) => put(kind, { ...row, deleted: true });
+
+/** Packs the parts of a large edit, in order and each whole, into as few groups as the limit allows. */
+export function packGroups(parts: readonly (readonly Change[])[], mostRows: number): Change[][] {
+  const groups: Change[][] = [];
+  for (const part of parts) {
+    const last = groups.at(-1);
+    if (last && last.length + part.length <= mostRows) last.push(...part);
+    else groups.push([...part]);
+  }
+  return groups;
+}

@@ -1,0 +1,15 @@
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { DRAG_SLOP, type DragAreaProps } from './drag-area-props';
+
+export { GestureHandlerRootView as DragRoot } from 'react-native-gesture-handler';
+
+export function DragArea({ enabled, onDrag, onRelease, children }: DragAreaProps) {
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(enabled)
+    .activeOffsetX(-DRAG_SLOP)
+    .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
+    .onUpdate(({ translationX }) => onDrag(translationX))
+    .onEnd(({ translationX }, finished) => onRelease(finished ? translationX : 0));
+  return <GestureDetector gesture={drag}>{children}</GestureDetector>;
+}
