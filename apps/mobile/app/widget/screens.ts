@@ -1,3 +1,5 @@
+import { WidgetSettingsPage } from './widget-settings';
+
 export const widgetScreens = {
-  WidgetSettings: { screen: () => null, linking: 'settings/widget' },
+  WidgetSettings: { screen: WidgetSettingsPage, linking: 'settings/widget' },
 };

@@ -1,3 +1,4 @@
 import type { WidgetHost } from '../widget-host';
 
-export const deviceWidgetHost = (): WidgetHost => null;
+/** A browser has no widgets. Android and iOS each have their own file. */
+export const deviceWidgetHost = (): WidgetHost | null => null;
