@@ -86,16 +86,16 @@ function PaymentForm({ payable }: { payable: Payable }) {
       title={t('reminders.payTitle')}
       footer={
         <>
+          <LinkButton
+            label={t('reminders.withoutEntry')}
+            onPress={() => once(() => finish([settleThrough(reminder, occurrence.day)]))}
+          />
           {sources.length > 0 && (
             <ActionButton
               label={t(toCard ? 'reminders.recordPayment' : 'reminders.recordExpense')}
               onPress={() => submit(record)}
             />
           )}
-          <LinkButton
-            label={t('reminders.withoutEntry')}
-            onPress={() => once(() => finish([settleThrough(reminder, occurrence.day)]))}
-          />
         </>
       }
     >

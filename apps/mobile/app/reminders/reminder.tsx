@@ -10,19 +10,7 @@ import { restingKey } from '@/components/reminders/resting-key';
 import { SettleButtons } from '@/components/reminders/settle-buttons';
 import { useSettling } from '@/components/reminders/use-settling';
 import { useWallClock, useWhen } from '@/components/reminders/use-when';
-import {
-  Badge,
-  GonePage,
-  IconButton,
-  Label,
-  ListItem,
-  ListSurface,
-  Money,
-  Page,
-  Stack,
-  Surface,
-  Tile,
-} from '@/components/ui';
+import { Badge, GonePage, IconButton, Label, Money, Page, Stack, Surface, Tile } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useOnce } from '@/hooks/use-once';
@@ -96,22 +84,21 @@ export function ReminderPage({ route }: StaticScreenProps<{ id: string }>) {
     <Page
       title={t(`reminders.kinds.${reminder.kind}`)}
       actions={
-        !reminder.followsStatement && (
-          <IconButton icon="create-outline" label={t('reminders.edit')} onPress={edit} />
-        )
+        <>
+          <IconButton
+            icon="trash-outline"
+            tone="expense"
+            label={t('reminders.delete')}
+            onPress={() => once(remove)}
+          />
+          {!reminder.followsStatement && (
+            <IconButton icon="create-outline" label={t('reminders.edit')} onPress={edit} />
+          )}
+        </>
       }
     >
       <FirstDue reminder={reminder} />
       <ReminderFacts reminder={reminder} />
-      <ListSurface>
-        <ListItem
-          icon="trash"
-          tone="expense"
-          title={t('reminders.delete')}
-          trailing={null}
-          onPress={() => once(remove)}
-        />
-      </ListSurface>
     </Page>
   );
 }

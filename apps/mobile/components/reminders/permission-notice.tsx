@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui';
+import { Banner, Label } from '@/components/ui';
 import { useApp, useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { askToNotify, scheduleReminders } from '@/src/store/actions/reminders';
 
@@ -37,7 +37,11 @@ export function PermissionNotice() {
       {permission === 'unsupported' ? (
         <Banner {...off} message={t('reminders.unsupported')} />
       ) : (
-        !worksWhileClosed && <Banner tone="secondary" message={t('reminders.whileOpen')} />
+        !worksWhileClosed && (
+          <Label variant="detail" tone="secondary">
+            {t('reminders.whileOpen')}
+          </Label>
+        )
       )}
     </>
   );

@@ -103,7 +103,7 @@ export function ReminderFields({ control, currency }: FieldsProps) {
         icon={KIND_ICONS[kind]}
         choices={kinds}
       />
-      <Inline wrap gap="md" style={styles.pair}>
+      <Inline wrap gap="lg" style={styles.pair}>
         <View style={styles.day}>
           <FormDay control={control} name="day" label={t('reminders.dueDate')} />
         </View>

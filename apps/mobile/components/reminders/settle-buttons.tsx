@@ -30,7 +30,7 @@ export function SettleButtons({
       />
       <ActionButton
         quiet
-        tone="text"
+        tone="secondary"
         label={t('reminders.skip')}
         compact={compact}
         disabled={busy}

@@ -1,5 +1,5 @@
 import type { Time } from '@cardfold/core/reminders';
-import { useState } from 'react';
+import { useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, FieldFrame, Inline, Panel, Pill } from '@/components/ui';
 import { font } from '@/constants/fonts';
@@ -23,6 +23,12 @@ export function TimePicker({ title, value, onChoose, onClose }: TimePickerProps)
     onClose();
     onChoose(time);
   };
+  const chooseOnEnter = (event: KeyboardEvent) => {
+    if (event.key !== 'Enter') return;
+    // The focus returns to the button that opened this, which the same key would press again.
+    event.preventDefault();
+    choose(typed);
+  };
 
   return (
     <Panel title={title} onClose={onClose}>
@@ -32,23 +38,22 @@ export function TimePicker({ title, value, onChoose, onClose }: TimePickerProps)
         ))}
       </Inline>
       <FieldFrame label={t('reminders.otherTime')} error={refused ? t('reminders.notATime') : undefined}>
-        <form action={() => choose(typed)} style={{ display: 'grid' }}>
-          <input
-            type="time"
-            aria-label={t('reminders.otherTime')}
-            value={typed}
-            onChange={({ target }) => setTyped(target.value)}
-            style={{
-              font: `600 22px ${font(600).fontFamily}`,
-              padding: `${SPACE.md}px ${SPACE.lg}px`,
-              borderRadius: RADIUS.control,
-              border: `1px solid ${border}`,
-              background: card,
-              color: text,
-              colorScheme: dark ? 'dark' : 'light',
-            }}
-          />
-        </form>
+        <input
+          type="time"
+          aria-label={t('reminders.otherTime')}
+          value={typed}
+          onChange={({ target }) => setTyped(target.value)}
+          onKeyDown={chooseOnEnter}
+          style={{
+            font: `600 22px ${font(600).fontFamily}`,
+            padding: `${SPACE.md}px ${SPACE.lg}px`,
+            borderRadius: RADIUS.control,
+            border: `1px solid ${border}`,
+            background: card,
+            color: text,
+            colorScheme: dark ? 'dark' : 'light',
+          }}
+        />
       </FieldFrame>
       <ActionButton label={t('common.done')} onPress={() => choose(typed)} />
     </Panel>

@@ -12,7 +12,7 @@ import type { Change } from '@cardfold/core/rows';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsk } from '@/components/ui';
+import { useAsk, useToast } from '@/components/ui';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectBooks } from '@/src/store/selectors/books';
@@ -25,6 +25,7 @@ export function useSettling(now: WallClock) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ask = useAsk();
+  const toast = useToast();
   const save = useSave();
   const books = useAppSelector(selectBooks);
   const [busy, setBusy] = useState(false);
@@ -38,7 +39,11 @@ export function useSettling(now: WallClock) {
   const complete = async (occurrence: Occurrence) => {
     const reminder = books.tables.reminder[occurrence.reminderId];
     if (!reminder) return;
-    if (isPayable(occurrence)) return navigation.navigate('ReminderPayment', { id: reminder.id });
+    if (isPayable(occurrence)) {
+      // The last payment's Undo would lie over this one's buttons.
+      toast(null);
+      return navigation.navigate('ReminderPayment', { id: reminder.id });
+    }
     // Watering the plants today also deals with the days on which they were missed.
     const change = isAfter(occurrence, now)
       ? settleThrough(reminder, occurrence.day)

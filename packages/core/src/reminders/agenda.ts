@@ -47,17 +47,19 @@ export const earliestFirst = (a: Occurrence, b: Occurrence): number =>
   a.day + a.time + a.reminderId < b.day + b.time + b.reminderId ? -1 : 1;
 
 /**
- * What Home and the widget list on a day: each reminder's overdue occurrence and its next one, earliest
- * first. After a week an overdue one goes to the end, so that it can't hide what is coming for good.
+ * What Home and the widget list on a day: each reminder's first open occurrence, earliest first. One that is
+ * over a week late goes to the end and makes way for its next, so that it can't hide what is coming for good.
  */
 export function agendaOf(books: Books, today: Day): Occurrence[] {
   const lastNight = { day: plusDays(today, -1), time: '23:59' };
   const staleBefore = plusDays(today, -DAYS_OVERDUE_IN_FRONT);
+  const isStale = ({ day }: Occurrence) => day < staleBefore;
   const all = activeReminders(books)
     .map((reminder) => standingOf(reminder, books, today, lastNight))
-    .flatMap(({ waiting, next }) => [waiting, next].filter((each) => each !== null))
+    .flatMap(({ waiting, next }) => (waiting && !isStale(waiting) ? [waiting] : [waiting, next]))
+    .filter((each) => each !== null)
     .sort(earliestFirst);
-  return [...all.filter(({ day }) => day >= staleBefore), ...all.filter(({ day }) => day < staleBefore)];
+  return [...all.filter((each) => !isStale(each)), ...all.filter(isStale)];
 }
 
 export interface ReminderList {

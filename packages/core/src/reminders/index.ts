@@ -12,7 +12,6 @@ export {
   startOf,
   timeOf,
   wallClockOf,
-  type Repeat,
   type Time,
   type WallClock,
 } from './schedule.ts';

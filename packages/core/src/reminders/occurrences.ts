@@ -48,25 +48,23 @@ function* onStatements(
     title: card.name,
     time: startOf(reminder).time,
   };
+  // Each statement's debt is inside the next one's, so the latest that is past due speaks for the older ones.
   let period = periodBefore(card, today);
   while (period.due >= today) period = shiftPeriod(card, period, -1);
 
-  // A statement's debt is inside the next one's, so a later one is listed only if it asks for more.
-  let listed = 0;
   for (let count = 0; count < STATEMENTS_FOLLOWED; count++, period = shiftPeriod(card, period, 1)) {
-    if (period.due <= (reminder.settledThrough ?? '')) continue;
-    const { remaining } = billOf(card, books.ledger, period, today);
-    if (remaining <= listed) continue;
-    listed = remaining;
-    if (period.due >= from) yield { ...shared, day: period.due, amount: remaining, currency: card.currency };
+    const amount = period.due < from ? 0 : billOf(card, books.ledger, period, today).remaining;
+    if (amount > 0) yield { ...shared, day: period.due, amount, currency: card.currency };
   }
 }
 
 /** What is neither paid nor skipped, earliest first. A repeating reminder has no last one: take what you need. */
 export function openOccurrences(reminder: Reminder, books: Books, today: Day, from: Day = FIRST_DAY) {
-  if (reminder.followsStatement) return onStatements(reminder, books, today, from);
   const unsettled = reminder.settledThrough ? plusDays(reminder.settledThrough, 1) : FIRST_DAY;
-  return onSchedule(reminder, from > unsettled ? from : unsettled);
+  const earliest = from > unsettled ? from : unsettled;
+  return reminder.followsStatement
+    ? onStatements(reminder, books, today, earliest)
+    : onSchedule(reminder, earliest);
 }
 
 export const firstOpen = (reminder: Reminder, books: Books, today: Day, from?: Day): Occurrence | null =>
