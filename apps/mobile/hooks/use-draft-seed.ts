@@ -1,6 +1,6 @@
 import { dayOf } from '@cardfold/core/calendar';
 import type { EntrySeed } from '@/components/entry/entry-seed';
-import { approveDraft } from '@/src/store/actions/drafts';
+import { approveDraft, reopenDraft } from '@/src/store/actions/drafts';
 import { selectReview } from '@/src/store/selectors/drafts';
 import { useAppDispatch, useAppSelector } from './use-store';
 
@@ -21,6 +21,8 @@ export function useDraftSeed(draftId: string | undefined): EntrySeed | null {
     base: { id: draft.id, source: 'notification' },
     paid,
     instalments: draft.instalments ?? undefined,
+    onUndone: () => dispatch(reopenDraft(draft)),
+    // Money that came in and was saved as a transfer belongs to the receiving side.
     onSaved: (row) =>
       dispatch(approveDraft(draft, (draft.kind !== 'expense' && row.toAccountId) || row.accountId)),
   };

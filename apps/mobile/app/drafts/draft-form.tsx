@@ -51,12 +51,7 @@ function DraftEditor({ review: { draft, paid, account, categoryId } }: { review:
     }),
   );
 
-  const finish = () =>
-    submit(async (values) => {
-      const saved = await attempt(dispatch(editDraft(draft.id, values)));
-      if (saved) leave();
-      return saved;
-    });
+  const finish = () => submit((values) => attempt(dispatch(editDraft(draft.id, values))), leave);
 
   return (
     <Page

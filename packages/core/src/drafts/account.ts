@@ -46,6 +46,7 @@ export function suggestAccount(
     ({ last4 }) => last4 !== null && last4 === draft.cardLast4,
     // One card can draw on an account for each currency.
     ({ last4, currency }) => last4 !== null && last4 === draft.cardLast4 && currency === draft.currency,
+    ({ type }) => type === 'credit' || draft.instalments === null,
     ({ id }) => id === earlier?.accountId,
     ({ type }) => type !== 'cash',
     ({ currency }) => currency === draft.currency,

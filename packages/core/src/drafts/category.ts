@@ -26,8 +26,7 @@ export function precedentsIn(ledger: Ledger): Precedents {
     (row) => row.note !== null && row.categoryId !== null,
     ENTRIES_LEARNED_FROM,
   );
-  const distinct = new Map(rows.map((row) => [`${row.categoryId} ${row.note}`, row]));
-  for (const { note, categoryId } of distinct.values()) {
+  for (const { note, categoryId } of rows) {
     const precedent = { words: wordsOf(note ?? ''), categoryId };
     for (const word of precedent.words) {
       if (!byWord.has(word)) byWord.set(word, []);

@@ -52,6 +52,7 @@ describe('the suggested account', () => {
     ['then what was chosen for that app', { currency: 'TRY' }, chose(visa), visa],
     ['but not for another app', { app: WALLET }, chose(visa), everyday],
     ['then the currency', { currency: 'TRY' }, [], lira],
+    ['is a credit card for instalments', { instalments: 3 }, chose(everyday), visa],
     ['is not cash', { currency: 'USD' }, [], everyday],
     ['tells apart two cards in one app', { cardLast4: '1111' }, twoCards, visa],
     ['tells apart two currencies in one app', { currency: 'TRY' }, twoCurrencies, lira],

@@ -9,6 +9,7 @@ export const selectDraftCount = ({ drafts }: State) => drafts.pending.length;
 
 /** The apps whose notifications may be read now. */
 export const selectListenedApps = createSelector([selectDrafting], ({ on, apps }) => (on ? apps : []));
+export const selectListenedIds = (state: State) => selectListenedApps(state).map(({ id }) => id);
 
 /** The first thing that keeps drafts from arriving, if anything does. */
 export function selectObstacle({ drafts: { drafting, status } }: State) {

@@ -1,7 +1,7 @@
 import { draftOf } from '@cardfold/core/drafts';
 import type { NotificationSource, PostedNotification } from '../../services/notification-source';
 import { admitDraft, countSecret, loadDrafts } from '../actions/drafts';
-import { selectListenedApps, selectObstacle } from '../selectors/drafts';
+import { selectListenedApps, selectListenedIds, selectObstacle } from '../selectors/drafts';
 import { draftsChanged } from '../slices/drafts';
 import { observe, type App, type Watcher } from '../store';
 
@@ -26,8 +26,7 @@ function superviseListener({ store, ready, services: { presence } }: App, source
   const tellList = async () => {
     const state = store.getState();
     // Until storage has been read the list only looks empty, and the listener keeps the one that it has.
-    if (state.session.phase === 'running')
-      await source.listenTo(selectListenedApps(state).map(({ id }) => id));
+    if (state.session.phase === 'running') await source.listenTo(selectListenedIds(state));
   };
   const checkUp = async () => {
     await tellList();
@@ -37,7 +36,7 @@ function superviseListener({ store, ready, services: { presence } }: App, source
   // Whatever fails is tried again when the app next comes to the front.
   const quietly = (work: () => Promise<void>) => () => void work().catch(() => undefined);
 
-  observe(store, selectListenedApps, quietly(tellList));
+  observe(store, (state) => selectListenedIds(state).join(), quietly(tellList));
   source.onStatusChange(quietly(showStatus));
   presence.onFrontChange(quietly(checkUp));
   void ready.then(quietly(checkUp));
