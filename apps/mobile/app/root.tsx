@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { LockGate } from '@/components/lock/lock-gate';
 import { FaultBoundary, FaultNotice } from '@/components/shell/fault';
 import { Themed } from '@/components/shell/themed';
-import { QuestionHost, ToastHost } from '@/components/ui';
+import { DragRoot, QuestionHost, ToastHost } from '@/components/ui';
 import { AppContext, useAppSelector } from '@/hooks/use-store';
 import type { App } from '@/src/store/store';
 import { Navigator } from './navigator';
@@ -20,7 +20,9 @@ function Screens() {
     <LockGate>
       <QuestionHost key={userId}>
         <ToastHost>
-          <Navigator />
+          <DragRoot>
+            <Navigator />
+          </DragRoot>
         </ToastHost>
       </QuestionHost>
     </LockGate>

@@ -13,7 +13,6 @@ import { useSearchNames } from '@/hooks/use-search-names';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectLedger } from '@/src/store/selectors/books';
 import { selectToday } from '@/src/store/selectors/user';
-import { DragRoot } from './drag-area';
 import { SwipeEntry } from './swipe-entry';
 import { useDeleteEntry } from './use-delete-entry';
 
@@ -70,51 +69,45 @@ export function EntryList({ filter, accountId, header, empty }: EntryListProps) 
   const loading = !mayBeMore && !(synced && isLoaded(ledger, filter));
 
   return (
-    <DragRoot>
-      <FlashList
-        ref={list}
-        testID="entry-list"
-        data={withDayCaptions(rows)}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-        getItemType={(item) => typeof item}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <DayCaption day={item} />
-          ) : (
-            <SwipeEntry row={item} accountId={accountId} onDelete={deleteEntry} />
-          )
-        }
-        ListHeaderComponent={
-          <Stack>
-            {header}
-            {later.length > 0 && (
-              <ActionButton
-                quiet
-                compact
-                aria-expanded={unfolded}
-                icon={unfolded ? 'chevron-down' : 'chevron-up'}
-                label={
-                  unfolded ? t('transactions.foldLater') : t('transactions.later', { count: later.length })
-                }
-                onPress={() => setUnfolded(!unfolded)}
-              />
-            )}
-          </Stack>
-        }
-        ListFooterComponent={
-          loading ? (
-            <Waiting message={t('common.loading')} />
-          ) : rows.length + later.length === 0 ? (
-            empty
-          ) : null
-        }
-        onEndReached={() => mayBeMore && setGrown({ asked, limit: limit + PAGE })}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
-    </DragRoot>
+    <FlashList
+      ref={list}
+      testID="entry-list"
+      data={withDayCaptions(rows)}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <DayCaption day={item} />
+        ) : (
+          <SwipeEntry row={item} accountId={accountId} onDelete={deleteEntry} />
+        )
+      }
+      ListHeaderComponent={
+        <Stack>
+          {header}
+          {later.length > 0 && (
+            <ActionButton
+              quiet
+              compact
+              aria-expanded={unfolded}
+              icon={unfolded ? 'chevron-down' : 'chevron-up'}
+              label={
+                unfolded ? t('transactions.foldLater') : t('transactions.later', { count: later.length })
+              }
+              onPress={() => setUnfolded(!unfolded)}
+            />
+          )}
+        </Stack>
+      }
+      ListFooterComponent={
+        loading ? <Waiting message={t('common.loading')} /> : rows.length + later.length === 0 ? empty : null
+      }
+      onEndReached={() => mayBeMore && setGrown({ asked, limit: limit + PAGE })}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

@@ -3,12 +3,11 @@ import type { Id, Transaction } from '@cardfold/core/rows';
 import { memo, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { Glyph, IconButton, Surface } from '@/components/ui';
+import { DragArea, Glyph, IconButton, Surface } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectRoles } from '@/src/store/selectors/books';
-import { DragArea } from './drag-area';
 import { EntryItem } from './entry-item';
 
 const DELETE_BEYOND = -110;

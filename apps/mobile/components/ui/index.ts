@@ -2,6 +2,7 @@ export { ActionButton, IconButton, LinkButton } from './buttons';
 export { Banner } from './banner';
 export { ChoicePanel, type Choice } from './choice-panel';
 export { DayPicker } from './day-picker';
+export { DragArea, DragRoot } from './drag-area';
 export { EmptyNotice, Waiting } from './empty-notice';
 export { FitText } from './fit-text';
 export { FormChoice, FormDay, FormText, useProblemText } from './form-controls';

@@ -4,20 +4,20 @@ import { DRAG_SLOP, type DragAreaProps } from './drag-area-props';
 export { Fragment as DragRoot } from 'react';
 
 /** Pointer events, because the gesture library and what it pulls in would be a quarter of the web app. */
-export function DragArea({ enabled, onDrag, onRelease, children }: DragAreaProps) {
+export function DragArea({ enabled = true, onDrag, onRelease, children }: DragAreaProps) {
   const press = useRef<{ x: number; dragging: boolean } | null>(null);
 
   const move = ({ clientX, buttons, pointerId, currentTarget }: PointerEvent) => {
     if (!press.current || buttons === 0) return;
     const distance = clientX - press.current.x;
-    if (!press.current.dragging && distance > -DRAG_SLOP) return;
+    if (!press.current.dragging && Math.abs(distance) < DRAG_SLOP) return;
     press.current.dragging = true;
-    // The click that ends a mouse's drag then lands here, and not on the row.
+    // The click that ends a mouse's drag then lands here, and not on what was dragged.
     currentTarget.setPointerCapture(pointerId);
-    onDrag(distance);
+    onDrag(distance, clientX - currentTarget.getBoundingClientRect().left);
   };
   const end = ({ type, clientX }: PointerEvent) => {
-    if (press.current?.dragging) onRelease(type === 'pointerup' ? clientX - press.current.x : 0);
+    if (press.current?.dragging) onRelease?.(type === 'pointerup' ? clientX - press.current.x : 0);
     press.current = null;
   };
 
@@ -28,7 +28,7 @@ export function DragArea({ enabled, onDrag, onRelease, children }: DragAreaProps
       onPointerMove={move}
       onPointerUp={end}
       onPointerCancel={end}
-      onPointerLeave={end}
+      onPointerLeave={(event) => press.current?.dragging || end(event)}
     >
       {children}
     </div>

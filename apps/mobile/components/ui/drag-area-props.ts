@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 export const DRAG_SLOP = 12;
 
 export interface DragAreaProps {
-  enabled: boolean;
-  /** Hears how far to the left the pointer has gone, as a negative number. */
-  onDrag: (distance: number) => void;
+  enabled?: boolean;
+  /** Hears how far to the right the pointer has gone, and where in the area it is. */
+  onDrag: (distance: number, x: number) => void;
   /** A drag that the system took over ends at zero. */
-  onRelease: (distance: number) => void;
+  onRelease?: (distance: number) => void;
   children: ReactElement;
 }
