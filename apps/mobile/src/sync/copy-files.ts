@@ -1,15 +1,16 @@
 import type { Month } from '@cardfold/core/calendar';
 import type { Flows, Ledger, TableKind, Tables } from '@cardfold/core/ledger';
-import type { Change, Id, Transaction } from '@cardfold/core/rows';
+import type { Change, Id } from '@cardfold/core/rows';
 import { readJson, type KeyValueStore, type StorageWrite } from '../services/storage';
-import { decodeMonth, encodeMonth } from './month-codec';
+import { assertReadable, FORMAT } from './format';
+import { encodeMonth } from './month-codec';
 
 // How the server's rows lie on disk: a part per month of transactions, sixteen parts for all other rows
-// (Android can't read a value over 2 MB), and a manifest that names the parts and is written last.
+// (Android can't read a value over 2 MB), and a manifest that names the parts. A part is never overwritten,
+// so writing the manifest is the one step that turns the old copy into the new one.
 
 export const COPY_FOLDER = 'copy/';
 const MANIFEST = `${COPY_FOLDER}manifest`;
-const FORMAT = 1;
 
 /** A month, or the last hex digit of the ids that the part holds. */
 export type Part = string;
@@ -22,40 +23,54 @@ export interface Manifest {
   cursor: string | null;
   /** Whether a pull has ever reached the end, so that the balances are whole. */
   complete: boolean;
-  /** The cursor at which each part was written, from which another tab tells what to read again. */
+  /** The cursor at which each part was written, which ends its key. */
   parts: Record<Part, string>;
-  /** A cache: balances come from here until the month has been read. */
+  /** Balances come from here until the month has been read. */
   flows: Record<Month, Flows>;
 }
 
 export const NO_MANIFEST: Manifest = { format: FORMAT, cursor: null, complete: false, parts: {}, flows: {} };
 
+const keyOf = (part: Part, { parts }: Manifest) => `${COPY_FOLDER}${part}@${parts[part]}`;
+
 export async function readManifest(store: KeyValueStore): Promise<Manifest> {
   const manifest = (await readJson<Manifest>(store, MANIFEST)) ?? NO_MANIFEST;
-  if (manifest.format > FORMAT) throw new Error('This data was stored by a newer Cardfold');
+  assertReadable(manifest);
   return manifest;
 }
 
-const readParts = (store: KeyValueStore, parts: Part[]) =>
-  store.read(parts.map((part) => COPY_FOLDER + part));
+/** Null if any of them is no longer there. */
+export async function readParts(
+  store: KeyValueStore,
+  manifest: Manifest,
+  parts: Part[],
+): Promise<[Part, string][] | null> {
+  const texts = await store.read(parts.map((part) => keyOf(part, manifest)));
+  return texts.includes(null) ? null : parts.map((part, at) => [part, texts[at] ?? '']);
+}
 
-export const readTableRows = async (store: KeyValueStore, parts: Part[]): Promise<Change[]> =>
-  (await readParts(store, parts)).flatMap((text) => (text ? (JSON.parse(text) as Change[]) : []));
+export const decodeTableRows = (text: string) => JSON.parse(text) as Change[];
 
-export const readMonths = async (store: KeyValueStore, months: Month[]): Promise<Transaction[][]> =>
-  (await readParts(store, months)).map((text) => (text ? decodeMonth(text) : []));
-
-export function partWrite(part: Part, tables: Tables, ledger: Ledger): StorageWrite {
-  if (isMonth(part)) return [COPY_FOLDER + part, encodeMonth(ledger[part]?.rows ?? [])];
+export function encodePart(part: Part, tables: Tables, ledger: Ledger): string {
+  if (isMonth(part)) return encodeMonth(ledger[part]?.rows ?? []);
   const rows = (Object.keys(tables) as TableKind[]).flatMap((kind) =>
     Object.values<{ id: Id }>(tables[kind]).flatMap((row) =>
       partOfId(row.id) === part ? [{ kind, row }] : [],
     ),
   );
-  return [COPY_FOLDER + part, JSON.stringify(rows)];
+  return JSON.stringify(rows);
 }
 
-export const manifestWrite = (manifest: Manifest): StorageWrite => [MANIFEST, JSON.stringify(manifest)];
+/** The new parts, then the manifest, then away with every part that it does not name, a crash's included. */
+export async function writeCopy(store: KeyValueStore, manifest: Manifest, texts: [Part, string][]) {
+  const kept = new Set([MANIFEST, ...Object.keys(manifest.parts).map((part) => keyOf(part, manifest))]);
+  const unused = (await store.keys(COPY_FOLDER)).filter((key) => !kept.has(key));
+  await store.write([
+    ...texts.map(([part, text]): StorageWrite => [keyOf(part, manifest), text]),
+    [MANIFEST, JSON.stringify(manifest)],
+    ...unused.map((key): StorageWrite => [key, null]),
+  ]);
+}
 
 /** The manifest goes first, so that a removal that is cut short leaves no cursor without its rows. */
 export const inRemovalOrder = (keys: string[]): string[] =>

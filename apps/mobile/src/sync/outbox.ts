@@ -3,12 +3,13 @@ import type { ErrorCode } from '@cardfold/core/protocol';
 import type { Change, Id } from '@cardfold/core/rows';
 import { Mutex } from 'async-mutex';
 import { readAllJson, removeKeys, type KeyValueStore } from '../services/storage';
+import { assertReadable } from './format';
 
 export const OUTBOX_FOLDER = 'outbox/';
 
 /** One edit, which the server takes or refuses whole. */
 export interface Group {
-  format: 1;
+  format: number;
   id: Id;
   order: number;
   changes: Change[];
@@ -36,6 +37,7 @@ export class Outbox {
   refresh(prepare: (found: readonly Group[]) => Promise<void>): Promise<void> {
     return this.turn.runExclusive(async () => {
       const found = inOrder(await readAllJson<Group>(this.store, OUTBOX_FOLDER));
+      found.forEach(assertReadable);
       await prepare(found);
       if (JSON.stringify(found) !== JSON.stringify(this.groups)) this.groups = found;
     });

@@ -10,6 +10,7 @@ import {
   type Transaction,
 } from '@cardfold/core/rows';
 import type { KeyValueStore } from '../services/storage';
+import { FORMAT } from './format';
 import { Outbox, type Group } from './outbox';
 import { ServerCopy } from './server-copy';
 import { Stamper } from './stamper';
@@ -98,7 +99,9 @@ export class Replica {
     const order = Math.max(Date.parse(updatedAt), (this.outbox.groups.at(-1)?.order ?? 0) + 1);
 
     await this.copy.load(months);
-    await this.outbox.put([{ format: 1, id: this.around.newId(), order, changes, months, refusal: null }]);
+    await this.outbox.put([
+      { format: FORMAT, id: this.around.newId(), order, changes, months, refusal: null },
+    ]);
     this.show();
     return changes.map(({ kind, row }, at) => before[at] ?? erase(kind, row));
   }

@@ -10,8 +10,9 @@ import {
 } from '@cardfold/core/ledger';
 import type { Id, Transaction } from '@cardfold/core/rows';
 import { Mutex } from 'async-mutex';
-import type { KeyValueStore, StorageWrite } from '../services/storage';
+import type { KeyValueStore } from '../services/storage';
 import * as files from './copy-files';
+import { decodeMonth } from './month-codec';
 
 const ROWS_BETWEEN_PAUSES = 2000;
 
@@ -28,8 +29,6 @@ export class ServerCopy {
   /** The loaded transactions. */
   readonly byId = new Map<Id, Transaction>();
 
-  /** Parts that differ on disk after a write was cut short. They are rewritten before the cursor moves. */
-  private readonly stale = new Set<files.Part>();
   private readonly turn = new Mutex();
   private readonly store: KeyValueStore;
 
@@ -37,78 +36,75 @@ export class ServerCopy {
     this.store = store;
   }
 
-  /** Catches up with the disk. Of the months that changed, those not wanted now are left for `load`. */
+  /** Catches up with the disk. Months that are not wanted now are left for `load`. */
   refresh(wanted: (month: Month) => boolean): Promise<void> {
-    return this.turn.runExclusive(async () => {
-      const manifest = await files.readManifest(this.store);
-      const parts = Object.keys(manifest.parts);
-      const changed = parts.filter((part) => manifest.parts[part] !== this.manifest.parts[part]);
-      const months = changed.filter(files.isMonth);
-      const eager = months.filter((month) => wanted(month) || !manifest.flows[month]);
-      const tableParts = months.length < changed.length ? parts.filter((part) => !files.isMonth(part)) : [];
-      const [tableRows, monthRows] = await Promise.all([
-        files.readTableRows(this.store, tableParts),
-        files.readMonths(this.store, eager),
-      ]);
-
-      if (tableParts.length > 0) this.tables = patchTables(NO_TABLES, tableRows);
-      this.manifest = manifest;
-      if (months.length === 0) return;
-      const ledger = { ...this.ledger };
-      for (const month of months) {
-        for (const { id } of ledger[month]?.rows ?? []) this.byId.delete(id);
-        ledger[month] = { rows: null, flows: manifest.flows[month] ?? {} };
-      }
-      this.ledger = ledger;
-      this.adopt(eager, monthRows);
-    });
+    return this.turn.runExclusive(async () => this.read(await files.readManifest(this.store), wanted));
   }
 
   async load(months: Month[]): Promise<void> {
-    const unloaded = () => months.filter((month) => this.ledger[month]?.rows === null);
-    if (unloaded().length === 0) return;
-    await this.turn.runExclusive(async () => {
-      const missing = unloaded();
-      this.adopt(missing, await files.readMonths(this.store, missing));
-    });
+    if (!months.some((month) => this.ledger[month]?.rows === null)) return;
+    await this.turn.runExclusive(() => this.read(this.manifest, (month) => months.includes(month)));
   }
 
-  /** A crash while a row moved between months can leave it in both. The later version stays. */
-  private adopt(months: Month[], monthRows: Transaction[][]) {
-    months.forEach((month, at) => {
-      const outdated = new Map<Id, Month>();
-      const rows = (monthRows[at] ?? []).filter((row) => {
-        const twin = this.byId.get(row.id);
-        if (twin) {
-          const older = twin.updatedAt < row.updatedAt ? twin : row;
-          this.stale.add(monthOf(older.date));
-          if (older === row) return false;
-          outdated.set(twin.id, monthOf(twin.date));
-        }
-        this.byId.set(row.id, row);
-        return true;
-      });
-      this.ledger = { ...patchLedger(this.ledger, outdated, []), [month]: bucketOf(rows) };
-    });
+  /** Everything in memory comes from one manifest, so no row is ever in two months or in none. */
+  private async read(manifest: files.Manifest, wanted: (month: Month) => boolean): Promise<void> {
+    const differs = (part: files.Part) => manifest.parts[part] !== this.manifest.parts[part];
+    const changed = Object.keys({ ...this.manifest.parts, ...manifest.parts }).filter(differs);
+    const tablesChanged = !changed.every(files.isMonth);
+    const needed = Object.keys(manifest.parts).filter((part) =>
+      files.isMonth(part) ? wanted(part) && (differs(part) || !this.ledger[part]?.rows) : tablesChanged,
+    );
+    const found = await files.readParts(this.store, manifest, needed);
+    if (!found) {
+      // Either another tab has replaced a part, or the storage is damaged and all must be fetched again.
+      const latest = await files.readManifest(this.store);
+      return this.read(latest.cursor === manifest.cursor ? files.NO_MANIFEST : latest, () => true);
+    }
+
+    this.manifest = manifest;
+    if (tablesChanged) {
+      const rows = found.flatMap(([part, text]) => (files.isMonth(part) ? [] : files.decodeTableRows(text)));
+      this.tables = patchTables(NO_TABLES, rows);
+    }
+    this.replaceMonths(
+      changed.filter(files.isMonth),
+      found.filter(([part]) => files.isMonth(part)),
+    );
+  }
+
+  private replaceMonths(outdated: Month[], found: [Month, string][]) {
+    if (outdated.length + found.length === 0) return;
+    const ledger = { ...this.ledger };
+    for (const month of outdated) {
+      for (const { id } of ledger[month]?.rows ?? []) this.byId.delete(id);
+      const flows = this.manifest.flows[month];
+      if (flows) ledger[month] = { rows: null, flows };
+      else delete ledger[month];
+    }
+    for (const [month, text] of found) {
+      const rows = decodeMonth(text);
+      for (const row of rows) this.byId.set(row.id, row);
+      ledger[month] = bucketOf(rows);
+    }
+    this.ledger = ledger;
   }
 
   /** Stores pulled rows, then shows them. Every month must be loaded, since a row may have left any. */
   apply(revisions: Revision[], cursor: string, complete: boolean): Promise<void> {
     return this.turn.runExclusive(async () => {
       const edits = this.editsByMonth(revisions);
-      for (const month of edits.keys()) this.stale.add(month);
-      for (const { kind, row } of revisions)
-        if (kind !== 'transaction') this.stale.add(files.partOfId(row.id));
+      const touched = new Set<files.Part>(edits.keys());
+      for (const { kind, row } of revisions) if (kind !== 'transaction') touched.add(files.partOfId(row.id));
 
       const tables = patchTables(this.tables, revisions);
       const parts = { ...this.manifest.parts };
-      const writes: StorageWrite[] = [];
+      const texts: [files.Part, string][] = [];
       let { ledger } = this;
       let rowsDone = 0;
-      for (const part of this.stale) {
+      for (const part of touched) {
         const edit = edits.get(part);
         if (edit) ledger = patchLedger(ledger, edit.removed, edit.added);
-        writes.push(files.partWrite(part, tables, ledger));
+        texts.push([part, files.encodePart(part, tables, ledger)]);
         parts[part] = cursor;
         rowsDone += ledger[part]?.rows?.length ?? 0;
         if (rowsDone < ROWS_BETWEEN_PAUSES) continue;
@@ -120,18 +116,9 @@ export class ServerCopy {
       const flows = Object.fromEntries(
         Object.entries(ledger).map(([month, bucket]) => [month, bucket.flows]),
       );
-      const manifest = {
-        ...this.manifest,
-        cursor,
-        parts,
-        flows,
-        complete: complete || this.manifest.complete,
-      };
-      // The cached totals are withdrawn first, so that after a crash none can disagree with its month.
-      const withdrawal = files.manifestWrite({ ...this.manifest, flows: {} });
-      await this.store.write([withdrawal, ...writes, files.manifestWrite(manifest)]);
+      const manifest = { ...this.manifest, cursor, parts, flows, complete };
+      await files.writeCopy(this.store, manifest, texts);
 
-      this.stale.clear();
       Object.assign(this, { tables, ledger, manifest });
       for (const { removed } of edits.values()) for (const id of removed.keys()) this.byId.delete(id);
       for (const { added } of edits.values()) for (const row of added) this.byId.set(row.id, row);

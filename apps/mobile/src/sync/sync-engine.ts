@@ -1,8 +1,10 @@
 import type { UserBackend } from '../services/backend';
 import type { DeviceStorage } from '../services/storage';
-import { pullChanges } from './pull';
+import { puller } from './pull';
 import { pushOutbox } from './push';
 import type { Replica } from './replica';
+
+export const SYNC_LOCK = 'sync';
 
 export type SyncRound = (onProgress: (rows: number) => void) => Promise<void>;
 
@@ -10,14 +12,15 @@ export type SyncRound = (onProgress: (rows: number) => void) => Promise<void>;
 export function syncEngine(replica: Replica, backend: UserBackend, storage: DeviceStorage): SyncRound {
   // Kept only in memory: after a crash these groups are sent again, which changes nothing.
   const taken = new Set<string>();
+  const pull = puller(replica, backend);
   let queued: Promise<void> | null = null;
 
   return (onProgress) =>
-    (queued ??= storage.exclusive('sync', async () => {
+    (queued ??= storage.exclusive(SYNC_LOCK, async () => {
       queued = null;
       await replica.refresh();
       await pushOutbox(replica, backend, taken);
-      await pullChanges(replica, backend, onProgress);
+      await pull(onProgress);
       // Only now does the disk hold what became of them, so an entry never blinks out of a balance.
       const settled = replica.outbox.groups.filter(({ id }) => taken.has(id));
       if (settled.length > 0) await replica.outbox.remove(settled);
