@@ -16,15 +16,17 @@ export async function cuttableLink(serviceUrl: string, usualPort?: number) {
       from
         .setNoDelay()
         .on('error', () => {})
-        .on('close', () => to.destroy())
-        .pipe(to);
+        .on('close', () => to.destroySoon())
+        .on('data', (chunk) => link.silent || to.write(chunk));
     }
   });
   const listen = (port: number) => once(relay.listen(port, '127.0.0.1'), 'listening');
   await listen(0);
   url.host = `127.0.0.1:${relay.address().port}`;
-  return {
+  const link = {
     url: url.href,
+    /** While true, connections stay open and nothing gets through. */
+    silent: false,
     async cut() {
       const closed = new Promise((resolve) => relay.close(resolve));
       for (const socket of sockets) socket.destroy();
@@ -32,4 +34,5 @@ export async function cuttableLink(serviceUrl: string, usualPort?: number) {
     },
     restore: () => listen(Number(url.port)),
   };
+  return link;
 }

@@ -52,6 +52,22 @@ test('a push that loses PostgreSQL halfway gets a 503, and is stored once when i
   expect(await me.rows('transaction')).toHaveLength(1);
 });
 
+test('when PostgreSQL goes silent, requests old and new get a 503, and no half-made write comes back', async () => {
+  const [lost, kept] = [edit(note()), edit(note())];
+  const held = await holdUser(database, me.id);
+  const pushing = me.push(lost);
+  await held.untilAWriteWaits();
+  toDatabase.silent = true;
+  await held.release();
+  const answers = await Promise.all([pushing, me.request('GET', '/sync'), me.request('GET', '/health')]);
+  expect(answers.map(refusal)).toEqual(answers.map(() => '503 unavailable'));
+
+  toDatabase.silent = false;
+  expect(await outcomes(me, kept)).toEqual(['applied']);
+  const ids = [lost, kept].map(([{ row }]) => row.id);
+  expect(await database.query('SELECT id FROM notes WHERE id = ANY($1)', [ids])).toEqual([{ id: ids[1] }]);
+});
+
 test('with mail down nothing is used up: no code, no allowance and no invitation', async () => {
   const email = freshEmail();
   const budget = await me.call('POST', '/budgets', { name: 'Home' });
