@@ -11,6 +11,7 @@ import {
   edited,
   entry,
   goal,
+  household,
   outcomes,
   purchase,
   reminder,
@@ -120,6 +121,17 @@ onEachBackend((backend) => {
     await save(me, food, stray);
     expect((await seen(me, food)).categoryId).toBe(pets.row.id);
     expect((await seen(me, stray)).categoryId).toBeNull();
+  });
+
+  test('an editor’s later edit wins though its category is no longer shared, and does not reveal it again', async () => {
+    const { owner, member, shared } = await household(backend, 'editor');
+    const pets = category();
+    const food = entry(shared, '4.00', { categoryId: pets.row.id });
+    await save(owner, pets, food);
+    await save(owner, edited(food, { categoryId: null }));
+    await save(member, edited(food, { amount: '5.00' }));
+    expect(await seen(owner, food)).toMatchObject({ amount: '5.00', categoryId: null });
+    expect(await seen(member, pets)).toBeUndefined();
   });
 
   test('contributions from two devices both count, whatever the goal’s own row says', async () => {

@@ -52,6 +52,7 @@ function addsUp(plan: InstalmentPlan, instalments: Transaction[]): boolean {
 /**
  * A link may point at what the user can see, or at what the group's stored rows already point at.
  * One whose target no longer exists falls back to the live row's link, if any, so that the row itself is kept.
+ * So does an edited row's link that is out of sight: an editor who was offline still has the entry's old category.
  */
 function settleLinks(before: World, draft: World, userId: Id, group: Change[]): void {
   const storedLinks = ({ kind, row }: Change) => {
@@ -66,10 +67,12 @@ function settleLinks(before: World, draft: World, userId: Id, group: Change[]): 
     for (const link of linksOf(change)) {
       const storedId = stored.find(({ field }) => field === link.field)?.id ?? null;
       if (link.id === storedId || allowed.has(link.kind + link.id)) continue;
-      if (before.get(link.kind, link.id)) {
-        if (!new Visibility(before).shows(link, userId)) throw new ApiError('forbidden');
+      const existed = before.get(link.kind, link.id) !== undefined;
+      if (existed ? new Visibility(before).shows(link, userId) : draft.get(link.kind, link.id)) {
         allowed.add(link.kind + link.id);
-      } else if (!draft.get(link.kind, link.id)) {
+      } else if (existed && !before.get(ref.kind, ref.id)) {
+        throw new ApiError('forbidden');
+      } else {
         change = relink(change, link, before.get(ref.kind, ref.id)?.deleted ? null : storedId);
         draft.put(change.kind, change.row);
       }
