@@ -1,6 +1,17 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { BudgetPage } from './budget';
+import { BudgetAccountsPage } from './budget-accounts';
+import { BudgetFormPage } from './budget-form';
+import { DeleteAccountPage } from './delete-account';
+import { InvitationPage } from './invitation';
+import { NewBudgetPage } from './new-budget';
+import { SharingPage } from './sharing';
+
 export const sharingScreens = {
-  Sharing: { screen: () => null, linking: 'sharing' },
-  Budget: { screen: (_: StaticScreenProps<{ id: string }>) => null, linking: 'sharing/:id' },
-  DeleteAccount: { screen: () => null, linking: 'settings/delete-account' },
+  Sharing: { screen: SharingPage, linking: 'sharing' },
+  NewBudget: { screen: NewBudgetPage, linking: 'sharing/new' },
+  Budget: { screen: BudgetPage, linking: 'sharing/:id' },
+  BudgetForm: { screen: BudgetFormPage, linking: 'sharing/:id/edit' },
+  BudgetAccounts: { screen: BudgetAccountsPage, linking: 'sharing/:id/accounts' },
+  Invitation: { screen: InvitationPage, linking: 'sharing/:id/invite' },
+  DeleteAccount: { screen: DeleteAccountPage, linking: 'settings/delete-account' },
 };
