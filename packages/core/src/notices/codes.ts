@@ -63,6 +63,8 @@ export function holdsDisguisedCode({ shown, skeleton, rest, sums }: Scan): boole
     if (isCued) return true;
     const isGibberish =
       /^\D{5,}$/.test(written) && !SAYABLE.test(written) && !closesWith(lead, 'at', 'to', 'from');
-    return sums.length === 0 && (isGibberish || /(?::| is| ist| est| -) ?$/.test(lead));
+    return (
+      sums.length === 0 && (isGibberish || /^\d\d-/.test(written) || /(?::| is| ist| est| -) ?$/.test(lead))
+    );
   });
 }

@@ -48,6 +48,7 @@ function holderByShape(lead: string, written: string): Ending['of'] | null {
 
 /** In "ending 4821 7731" either number could be a code. */
 function hasTwin(shown: string, skeleton: string, span: Span): boolean {
+  if (/(?:^|\s)\d{4} $/.test(before(skeleton, span)) && /^\d+$/.test(cut(skeleton, span))) return true;
   const twin = { start: span.end + 1, end: span.end + 5 };
   return /^ \d{4}(?![.,]?\d)/.test(after(skeleton, span)) && !isPriced(shown, skeleton, twin);
 }

@@ -1,5 +1,5 @@
 import { digitsIn } from './codes.ts';
-import { labels, mentions, opensWith } from './lexicon.ts';
+import { closesWith, labels, mentions, opensWith } from './lexicon.ts';
 import { partyIn, type Party } from './party.ts';
 import type { Scan } from './scan.ts';
 import { after, before, cut, type Span } from './spans.ts';
@@ -32,6 +32,7 @@ function isInName(party: Party | undefined, suspect: Span): boolean {
   const { shown, rest, sums } = party.text;
   const hasWord = /(?:^| )[^\d\s-]{2,}(?: |$)|[^\d\s-]{4}/.test(cut(rest, party));
   if (/[a-z]/.test(cut(rest, suspect))) return hasWord || party.introduced === 'surely';
+  if (closesWith(rest.slice(party.start, suspect.start), 'joiner', 'toOrFrom')) return false;
   if (party.introduced !== 'not') return hasWord;
   // A name that only opens the text may be the service that sends the code.
   const mayBeSender = party.start === 0 && sums.length > 0 && !isInCapitals(cut(shown, party));
@@ -40,12 +41,11 @@ function isInName(party: Party | undefined, suspect: Span): boolean {
 
 /** Card networks describe a shop in capitals, with its number and town: "FUEL STOP 20418 LEEDS". */
 function isInDescriptor({ shown, rest }: Scan, suspect: Span): boolean {
-  const [word] = /[A-Z]{2,}(?:[ #*/_-]{1,2}|\.)$/.exec(before(shown, suspect)) ?? [];
-  return (
-    word !== undefined &&
-    /[a-zа-я]/.test(before(shown, suspect)) &&
-    /[a-z]/.test(rest[suspect.start - word.length] ?? '')
-  );
+  const lead = before(shown, suspect);
+  const [word] = /\b[A-Z]{2,}(?:[ #*/_-]{1,2}|\.)$/.exec(lead) ?? [];
+  if (!word || !/[a-zа-я]/.test(lead)) return false;
+  const skeleton = rest.slice(suspect.start - word.length, suspect.start);
+  return /^[a-z]/.test(skeleton) && !closesWith(skeleton, 'prose', 'joiner', 'toOrFrom');
 }
 
 /** Terminals, branches and the like, which settled reports list without a label. */
@@ -59,12 +59,14 @@ function isStray({ shown, rest }: Scan, suspect: Span, settled: Settled): boolea
   return !isLast(shown, suspect) || (settled === 'byBalance' && !/\s$/.test(before(shown, suspect)));
 }
 
-const isLast = (shown: string, span: Span): boolean => /^[.!]?$/.test(after(shown, span));
+const isLast = (shown: string, span: Span): boolean => /^[^\d\sa-zа-я]*$/i.test(after(shown, span));
 
 /** Six digits are a shop's only where the payment is said to be over, and more of the report follows. */
 function isLikelierCode({ shown, rest }: Scan, suspect: Span, settled: Settled): boolean {
-  if (!USUAL_CODE.test(cut(rest, suspect)) || shown[suspect.start - 1] === '#') return false;
-  return isLast(shown, suspect) || (settled === 'unknown' && !mentions(rest, 'done'));
+  if (shown[suspect.start - 1] === '#') return false;
+  const isOver = settled !== 'unknown' || mentions(rest, 'done');
+  if (USUAL_CODE.test(cut(rest, suspect))) return !isOver || isLast(shown, suspect);
+  return !isOver && mentions(rest, 'request', 'notNow');
 }
 
 /** In a plain report of a payment, a number may be a shop's or an order's. Anywhere else it is a code. */

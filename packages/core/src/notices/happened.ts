@@ -1,4 +1,4 @@
-import { mentions } from './lexicon.ts';
+import { DATE, mentions } from './lexicon.ts';
 import type { Report } from './report.ts';
 
 // What follows a bullet is a suggestion: "£41.60 • Split it?"
@@ -10,15 +10,17 @@ function isRefusedOrAsked({ wording, opening, hasBalance }: Report): boolean {
   // Once the opening has said "you paid", a later "not" or "review" is about something else.
   const scope = mentions(opening, 'spent', 'received') ? opening : wording;
   return (
-    mentions(wording, 'declined') ||
+    mentions(wording, 'declined', 'redacted') ||
     mentions(scope, 'negation', 'request') ||
     (QUESTION.test(opening) && !hasBalance)
   );
 }
 
 function isAdvert({ opening, hasBalance, isLedgerLine }: Report): boolean {
-  const isBooked = hasBalance || (isLedgerLine && mentions(opening, 'done'));
-  return mentions(opening, 'advert') && !isBooked;
+  const isDone = mentions(opening, 'done');
+  if (hasBalance || (isLedgerLine && isDone)) return false;
+  const quotesRate = opening.includes('%') && !isLedgerLine && !isDone;
+  return quotesRate || mentions(opening, 'advert');
 }
 
 function liesAhead(report: Report): boolean {
@@ -43,9 +45,13 @@ function sumsUp({ opening, party, isLedgerLine }: Report): boolean {
 function mostStrangeWords(report: Report): number {
   const { opening, isLedgerLine, hasBalance } = report;
   if (hasBalance) return Infinity;
-  if (!mentions(opening, 'done', 'toReader')) return isLedgerLine ? 3 : 1;
-  if (isLedgerLine) return Infinity;
-  return isNamed(report) || mentions(opening, 'received') ? 5 : 2;
+  if (mentions(opening, 'done', 'toReader')) {
+    if (isLedgerLine) return Infinity;
+    return isNamed(report) || mentions(opening, 'received') ? 5 : 2;
+  }
+  if (isLedgerLine) return 4;
+  // Beside a date, an unknown word is likely to be a verb in the future.
+  return report.party && !opening.includes(DATE.repeat(3)) ? 1 : 0;
 }
 
 /** Whether money has moved. No list of adverts is complete, so a text must also read like a report. */

@@ -22,11 +22,11 @@ function statedKind(skeleton: string, sign: Sum['sign']): PaymentKind | null {
 /** Without a verb: "£20 from Tom", "£7 at the bakery", or a shop's name and a sum. */
 function impliedKind({ total, party, wording, strangeWords, isLedgerLine }: Report): PaymentKind | null {
   if (!party || !total.currency) return null;
-  if (closesWith(before(party.text.rest, party), 'from') && strangeWords === 0) return 'income';
+  if (closesWith(before(party.text.rest, party), 'from') && total.start === 0 && strangeWords === 0)
+    return 'income';
   if (party.introduced === 'surely' || (isLedgerLine && party.weight > 2)) return 'expense';
   const opensWithSum = total.start === 0 && !mentions(party.text.rest, 'balance');
-  const isSuggested =
-    opensWithSum || isLedgerLine || party.introduced === 'perhaps' || mentions(wording, 'card');
+  const isSuggested = opensWithSum || isLedgerLine || mentions(wording, 'card');
   return isSuggested && strangeWords === 0 ? 'expense' : null;
 }
 

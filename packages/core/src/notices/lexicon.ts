@@ -8,6 +8,9 @@ import { listsOf, type Topic } from './vocabulary/topics.ts';
 import { tr } from './vocabulary/tr.ts';
 import { transliterate } from './vocabulary/transliterate.ts';
 
+/** What phrases expect in place of each character of a date. */
+export const DATE = '@';
+
 const LONGEST_LABEL = 40;
 const GAP = ' ~ ';
 const WORD_START = `(?<![${LETTERS}])`;
@@ -31,7 +34,7 @@ function sourceOf(phrases: string[]): string {
       .replaceAll(GAP, `${WORD_END}(?:[^.!?\\n]|\\.(?!\\s)){1,80}?${WORD_START}`)
       .replaceAll(' ', '[\\s-]')
       .replaceAll('*', `[${LETTERS}]{0,24}`)
-      .replaceAll('@', '@{3,30}')
+      .replaceAll(DATE, `${DATE}{3,30}`)
       .replaceAll('#', '(?<![\\d.,])\\d{1,3}(?!\\d)')
   );
 }

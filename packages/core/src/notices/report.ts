@@ -1,5 +1,5 @@
 import type { ClearedNotice } from './filter.ts';
-import { mentions } from './lexicon.ts';
+import { DATE, mentions } from './lexicon.ts';
 import { hasTimestamp } from './moments.ts';
 import { findParty, type Party } from './party.ts';
 import type { Scan } from './scan.ts';
@@ -16,7 +16,7 @@ export interface Report {
   wording: string;
   /** The same up to the end of the total's sentence. Offers and due dates may follow a real payment. */
   opening: string;
-  /** How many ordinary words up to the total's clause are no part of how banks report payments. */
+  /** How many of the opening's ordinary words are no part of how banks report payments. */
   strangeWords: number;
   hasBalance: boolean;
   /** It shows a card or account, a balance, a sign or a timestamp, as a statement's line does. */
@@ -25,11 +25,7 @@ export interface Report {
 
 // "Am 15.02. werden" and "Amazon Inc. will" go on after their full stops.
 const SENTENCE_END = /[.!?]\s(?![a-zß-ÿа-я])/;
-const CLAUSE_END = /, | - /;
 const QUOTED_MEMO = /["«„“][^"«»„“”]{1,80}["»“”]/g;
-
-const nextAfter = (text: string, from: number, mark: RegExp): number =>
-  from + (text.slice(from).split(mark, 1)[0]?.length ?? 0);
 
 /** A shop called Tomorrow announces nothing, but a doubtful name may be the very word that matters. */
 function isPlainlyName(party: Party, isTerse: boolean): boolean {
@@ -46,36 +42,44 @@ function isPlainlyName(party: Party, isTerse: boolean): boolean {
   );
 }
 
-function strangeWordsIn({ words, rest }: Scan, wording: string): number {
-  const unknown = words.filter(({ known, shown }) => !known && !hasCapital(shown) && !/\d/.test(shown));
-  return unknown.filter((word) => cut(wording, word) === cut(rest, word)).length;
+function strangeWordsIn(text: Scan, wording: string, party?: Party): number {
+  const unnamed = blank(wording, party?.text === text ? [party] : []);
+  const isAllCapitals = text.shown === text.shown.toUpperCase() && text.sums.length > 0;
+  return text.words
+    .filter(({ known, shown }) => !known && !/\d/.test(shown) && (isAllCapitals || !hasCapital(shown)))
+    .filter((word) => cut(unnamed, word) === cut(text.rest, word)).length;
 }
 
 export function reportOf({ title, body }: ClearedNotice): Report | null {
-  const found = findTotal(title, body);
+  // A bare whole number in the title may be a code that happens to stand by a currency's name.
+  const doubtsTitle =
+    title.sums.some(({ figure, sign }) => !sign && /^[\d ]{4,}$/.test(figure)) &&
+    !mentions(title.rest, 'done');
+  const found = doubtsTitle ? findTotal(body, title) : findTotal(title, body);
   if (!found) return null;
   const party = findParty(title, body);
   const hasEnding = title.endings.length + body.endings.length > 0;
   const hasBalance = statesBalance(title, body);
 
-  const isTerse = hasEnding || strangeWordsIn(body, body.rest) === 0;
+  const isTerse = hasEnding || strangeWordsIn(body, body.rest, party) === 0;
   const unnamed = (text: Scan) =>
     blank(text.rest, party?.text === text && isPlainlyName(party, isTerse) ? [party] : []);
   const heading = unnamed(title);
-  const prose = blank(unnamed(body), body.moments, '@')
+  const prose = blank(unnamed(body), body.moments, DATE)
     .slice(0, footerOf(body))
     .replace(QUOTED_MEMO, (memo) => (mentions(memo, 'declined') ? memo : ' '.repeat(memo.length)));
 
   const totalEnd = found.text === body ? found.sum.end : 0;
-  const sentence = prose.slice(0, nextAfter(body.shown, totalEnd, SENTENCE_END) + 1);
-  const clause = sentence.slice(0, nextAfter(body.shown, totalEnd, CLAUSE_END));
+  const [restOfSentence = ''] = body.shown.slice(totalEnd).split(SENTENCE_END, 1);
+  const titleSaysAll = found.text === title && mentions(heading, 'done');
+  const sentence = titleSaysAll ? '' : prose.slice(0, totalEnd + restOfSentence.length + 1);
   const titleIsName = party?.text === title && isTerse;
   return {
     total: found.sum,
     party,
     wording: `${heading}\n${prose}`,
     opening: `${heading}\n${sentence}`,
-    strangeWords: (titleIsName ? 0 : strangeWordsIn(title, heading)) + strangeWordsIn(body, clause),
+    strangeWords: (titleIsName ? 0 : strangeWordsIn(title, heading)) + strangeWordsIn(body, sentence, party),
     hasBalance,
     isLedgerLine: hasEnding || hasBalance || found.sum.sign !== null || hasTimestamp(body.shown),
   };

@@ -2,6 +2,7 @@ import { closesWith, find, mentions, opensWith } from './lexicon.ts';
 import { after, before, blank } from './spans.ts';
 import type { Sum } from './sums.ts';
 import type { Topic } from './vocabulary/topics.ts';
+import { CASE_ENDING } from './words.ts';
 
 /** A sum moved, came on top (a fee, cashback), is a balance or limit, or is a term: "up to", "a month". */
 export type Role = 'moved' | 'extra' | 'balance' | 'term';
@@ -13,6 +14,9 @@ interface Setting {
   isAlone: boolean;
   isLast: boolean;
 }
+
+// In "Bal'a", the first word is somebody's name and no label.
+const INFLECTED_NAME = new RegExp(`[a-z]{1,24}${CASE_ENDING}`, 'g');
 
 const lastMention = (skeleton: string, ...topics: Topic[]): number =>
   Math.max(...topics.map((topic) => find(skeleton, topic).at(-1)?.end ?? 0));
@@ -39,7 +43,7 @@ function isBalance({ lead, tail, isAlone, isLast }: Setting): boolean {
 
 export function withRoles(shown: string, rest: string, sums: Sum[]): (Sum & { role: Role })[] {
   const roleOf = (sum: Sum, previous?: Sum, next?: Sum): Role => {
-    const lead = before(rest, sum, previous?.end);
+    const lead = before(rest, sum, previous?.end).replace(INFLECTED_NAME, '');
     const tail = after(rest, sum, next?.start);
     // Capitals end a name: "Spotify AB 9,99 €" is not German for "from 9,99 €".
     const isBound = closesWith(lead, 'term') && !/ [A-Z]{2,3} $/.test(before(shown, sum));

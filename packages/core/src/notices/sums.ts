@@ -66,7 +66,11 @@ function withUnitAfter(shown: string, place: Place): Unsigned | null {
   if (found === '€' && /^\d\d(?!\d)/.test(rest)) {
     return { start, end: end + 2, figure: `${figure},${rest.slice(0, 2)}`, currency };
   }
-  const unitIsShared = /^[ .]?[-+]?\d+(?![\da-z])/.test(rest) && (gap !== '' || rest[0] !== ' ');
+  // "Fr." and "Rs." keep their full stop before a figure. After other units it ends the sentence.
+  const unitIsShared =
+    /^\.? ?[-+]?\d+(?![\da-z])/.test(rest) &&
+    (gap !== '' || rest[0] !== ' ') &&
+    !(rest.startsWith('. ') && unit.length !== 2);
   return unitIsShared || FIGURE_BEFORE.test(lead) ? null : { start, end, figure, currency };
 }
 
@@ -75,8 +79,8 @@ function withUnitBefore(shown: string, place: Place, from: number): Unsigned | n
   const [found, unit = '', gap] = UNIT_BEFORE.exec(lead) ?? [];
   if (!found) return null;
   const start = place.start - found.length;
-  // A lone letter is a currency only after a figure: R8 and P1234 are something else.
-  if (start < from || /^[a-z]$/.test(unit)) return null;
+  // A lone letter or a long word is a currency only after a figure: R8 and P1234 are something else.
+  if (start < from || /^(?:[a-z]|.{5,})$/.test(unit)) return null;
   const unitIsShared = gap !== '' && FIGURE_BEFORE.test(lead.slice(0, -found.length));
   if (!hasDecimals && (unitIsShared || FIGURE_AFTER.test(tail))) return null;
   const currency = currencyOf(shown.slice(start, start + unit.length), hasDecimals);

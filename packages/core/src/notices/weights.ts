@@ -31,14 +31,23 @@ const sumOfSigns = (signs: Sign[]): number =>
 /** One word that nothing introduces may have its capital for another reason. */
 function doubtsAboutLoneWord({ shown, rest }: Scan, name: Span, total: Span | undefined): Sign[] {
   const tail = after(rest, name);
-  const labelsFigure = BEFORE_FIGURE.test(tail) && name.end <= (total?.start ?? 0);
+  const labelsFigure =
+    BEFORE_FIGURE.test(tail) &&
+    !before(rest, name).endsWith(': ') &&
+    name.end <= (total?.start ?? 0) &&
+    !(name.start === 0 && mentions(tail, 'done'));
   const labelsText = /^\.?[:=]/.test(tail) && name.start > 0;
   const opensSentence = SENTENCE_START.test(before(rest, name)) && !isInCapitals(cut(shown, name));
   const opensProse = opensSentence && /^ ?!|^[.,]? [a-zà-ÿа-я]/.test(after(shown, name));
   return [
     [labelsFigure, -2],
     [labelsText, -2],
-    [opensProse && !opensWith(tail, 'toReader', 'done', 'prose') && !mentions(tail.slice(0, 16), 'card'), -4],
+    [
+      opensProse &&
+        !opensWith(tail, 'toReader', 'done', 'prose', 'account') &&
+        !mentions(tail.slice(0, 16), 'card'),
+      -4,
+    ],
     [mentions(cut(rest, name), 'reference'), -5],
   ];
 }
@@ -55,9 +64,11 @@ export function weightOf(
   const goesOnInSmallLetters = /^\.? [a-zà-ÿа-я]/.test(after(shown, name));
   const isBesidePayment = closesWith(lead, 'payment') || (goesOnInSmallLetters && opensWith(tail, 'payment'));
   const isLone = name.introduced === 'not' && !isBesidePayment && !/[ */.]\D/.test(written);
-  const hasVerb = goesOnInSmallLetters && opensWith(tail.replace(/^\./, ''), 'toReader', 'done', 'prose');
+  const hasVerb =
+    goesOnInSmallLetters && opensWith(tail.replace(/^\./, ''), 'toReader', 'done', 'prose', 'account');
   const isSubject = hasVerb && (isLone ? name.start === 0 : SENTENCE_START.test(lead));
   const namesCard = name.introduced === 'not' && !written.includes(' ') && opensWith(tail, 'card');
+  const namesWalletCard = after(shown, name).startsWith(' ••');
   const isSignOff = balance !== undefined && name.start > balance.end;
 
   return sumOfSigns([
@@ -75,6 +86,8 @@ export function weightOf(
     [!hasCapital(written), -1],
     [/^\D\D?$/.test(written), -2],
     [/ ["«„“] ?$/.test(lead) && closesWith(lead.replace(/["«„“] ?$/, ''), 'memo'), -5],
+    // "With Sapphire ••4417"
+    [namesWalletCard && !isBesidePayment && !isInCapitals(written), -6],
     [isSignOff, -4],
     [namesCard && !AFTER_FIGURE.test(lead), -5],
     [mentions(cut(rest, name), 'bank'), -5],

@@ -12,7 +12,7 @@ export interface Word extends Span {
 
 // prettier-ignore
 const BANK_TALK: Topic[] = [
-  'card', 'account', 'number', 'endsIn', 'endingAfter', 'phone', 'balance', 'extra', 'term', 'balanceAfter', 'done', 'instalments',
+  'card', 'account', 'number', 'endsIn', 'endingAfter', 'phone', 'balance', 'extra', 'term',  'done', 'instalments',
   'refund', 'cancelled', 'income', 'expense', 'movement', 'noParty', 'declined', 'negation', 'at', 'toOrFrom',
   'afterName', 'joiner', 'prose',
 ];
@@ -20,7 +20,7 @@ const BANK_TALK: Topic[] = [
 const PART = `[${LETTERS}\\d]+`;
 /** Turkish says "at", "from" and "to" with these, after a name and an apostrophe. */
 export const CASE_ENDING = "'(?:n?[dt][ae](?:n|ki)?|[yn]?[ae])\\b";
-const WORD = new RegExp(`${CASE_ENDING}|${PART}(?:(?!${CASE_ENDING})[-.*/&_+@']${PART})*`, 'g');
+const WORD = new RegExp(`${CASE_ENDING}|\\bd'|${PART}(?:(?!${CASE_ENDING})[-.*/&_+@']${PART})*`, 'g');
 const INITIALS = /^[A-ZА-ЯÇÖŞÜİ]\./;
 const UNREAD = new RegExp(`[${LETTERS}\\d]`);
 
@@ -30,9 +30,9 @@ export function wordsOf(shown: string, rest: string): Word[] {
   const isKnown = (span: Span): boolean => {
     const word = cut(shown, span);
     // Without its dots, German "über" is a taxi.
-    if (INITIALS.test(shown.slice(span.start, span.start + 2)) || /^uber$/i.test(word)) return false;
+    if (INITIALS.test(shown.slice(span.start, span.start + 2)) || /^uber$|&/i.test(word)) return false;
     return (
-      word.startsWith("'") ||
+      /^'|'$/.test(word) ||
       !UNREAD.test(cut(unknown, span)) ||
       (word.length === 3 && currencyOf(word.toLowerCase(), false) !== null)
     );

@@ -78,6 +78,8 @@ export interface Vocabulary {
   done: string;
   /** Opens the closing remarks, such as what to do about fraud. */
   footer: string;
+  /** Part of what Android shows in place of a text that it has hidden. */
+  redacted: string;
   declined: string;
   /** Says that something did not happen, which need not be the payment. */
   negation: string;

@@ -1,0 +1,100 @@
+import { describe, expect, it } from 'vitest';
+import { noticeCases } from '../../test/notice-cases.ts';
+import { readNotice } from './index.ts';
+
+const read = (text: string, title = 'Larkfield Bank') => readNotice({ title, text });
+const PURCHASE = 'Card spend 45.00 TRY at Market';
+
+describe('the cases', () => {
+  it.each(noticeCases.filter((item) => item.expect !== 'draft'))('$id is $expect', (item) => {
+    expect(readNotice(item)).toEqual({ result: item.expect });
+  });
+
+  it.each(noticeCases.filter((item) => item.expect === 'draft'))('$id is a draft', (item) => {
+    const reading = readNotice(item);
+    expect.assert(reading.result === 'draft');
+    const { amount, merchant, ...others } = reading.payment;
+    const count = item.tags.find((tag) => tag.startsWith('instalments:'))?.split(':')[1];
+    const { kind, currency, cardLast4 } = item;
+    expect(others).toEqual({ kind, currency, cardLast4, instalments: count ? Number(count) : null });
+    expect(Number(amount)).toBe(Number(item.amount));
+
+    // A merchant is right if one name contains the other.
+    if (!merchant || !item.merchant) expect(merchant).toBe(item.merchant);
+    else if (merchant.length > item.merchant.length) expect(merchant).toContain(item.merchant);
+    else expect(item.merchant).toContain(merchant);
+  });
+});
+
+describe('the filter', () => {
+  it.each(['Your code is 482913', '482913', 'ŞİFRE'])(
+    'drops a purchase with "%s" in another field',
+    (other) => {
+      expect(readNotice({ title: '', text: PURCHASE, others: ['Today', other] })).toEqual({
+        result: 'secret',
+      });
+    },
+  );
+
+  it('reads no payment from the other fields', () => {
+    expect(readNotice({ title: '', text: 'Hello', others: [PURCHASE] })).toEqual({ result: 'ignore' });
+  });
+
+  it('reads every purchase the same when other fields repeat it', () => {
+    for (const { title, text } of noticeCases.filter((item) => item.expect === 'draft')) {
+      expect(readNotice({ title, text, others: [title, text, ''] })).toEqual(readNotice({ title, text }));
+    }
+  });
+
+  it('drops text over 4,000 characters', () => {
+    expect(read(`${PURCHASE}.`.padEnd(4000), '').result).toBe('draft');
+    expect(read(`${PURCHASE}.`.padEnd(4001), '').result).toBe('secret');
+    expect(read(`${PURCHASE}. ${'\ufdfa'.repeat(300)}`).result).toBe('secret');
+  });
+
+  it.each([
+    'Du hast 25 € 4827 geschickt',
+    'CHF 552-091 12.60 an Migros',
+    'Paid 4.20 EUR with Visa 4827 ••7731',
+    'Paid 4.20 EUR with card ending 4827 7731',
+    'Paid 4.20 EUR at Market 482913',
+    'Paid 4.20 EUR at Market *482913*',
+    'Paid 4.20 EUR at Market, X4827',
+    'Confirm with 12-04-27',
+  ])('drops a code that poses as something else: %s', (text) => {
+    expect(read(text)).toEqual({ result: 'secret' });
+  });
+});
+
+describe('the parser', () => {
+  it.each([
+    ['7-Eleven', '7-Eleven'],
+    ['O2', 'O2'],
+    ['Check24', 'Check24'],
+    ['Fuel Stop 20418 Leeds', 'Fuel Stop'],
+    ['AMZN*2K4LM81', 'AMZN'],
+    ['Market K7Q-4ZP', 'Market'],
+    ['Card Factory', 'Card Factory'],
+    ['Tomorrow Cafe', 'Tomorrow Cafe'],
+  ])('names %s as %s', (written, merchant) => {
+    expect(read(`You spent £4.20 at ${written} today`)).toMatchObject({ payment: { merchant } });
+  });
+
+  it.each([
+    ['4,800 JPY', '4800', 'JPY'],
+    ['KWD 2.495', '2.495', 'KWD'],
+    ['1.200 €', '1200.00', 'EUR'],
+    ['$1,200', '1200.00', 'USD'],
+    ['57.6', '57.60', null],
+  ])("gives %s its currency's decimals", (written, amount, currency) => {
+    expect(read(`You spent ${written} at Market`)).toMatchObject({ payment: { amount, currency } });
+  });
+
+  it.each(noticeCases.filter(({ tags }) => tags.includes('os-redacted')))(
+    "drafts nothing beside Android's placeholder: $text",
+    ({ text }) => {
+      expect(read(text, 'You spent €4.20 at Market')).toEqual({ result: 'ignore' });
+      expect(read('You spent €4.20 at Market', text)).toEqual({ result: 'ignore' });
+    },
+  );
+});
