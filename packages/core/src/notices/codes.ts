@@ -1,4 +1,4 @@
-import { closesWith, labels, mentions } from './lexicon.ts';
+import { closesWith, mentions } from './lexicon.ts';
 import { LETTERS } from './normalise.ts';
 import type { Scan } from './scan.ts';
 import { before, blank, cut, spansOf, type Span } from './spans.ts';
@@ -31,8 +31,8 @@ export function isCodeLike(token: string): boolean {
   // Nobody is asked to type a whole account number.
   if (/^[a-z\d]{13,}$/.test(token) && digitsIn(token) > 9) return false;
   if (digitsIn(token) >= SHORTEST_CODE) return true;
-  // Codes are typed on any keyboard, so their letters are Latin.
-  if (/[а-я]/.test(token)) return false;
+  // A Russian word with a number at one end is a brand or an address.
+  if (/[а-я]/.test(token) && /^\D+\d+$|^\d+\D+$/.test(token)) return false;
   const isMixed = digitsIn(token) > 0 && /[^\d\s.,/_•-]/.test(token);
   return isMixed && token.length >= SHORTEST_CODE && !COUNT.test(token) && !BRAND.test(token);
 }
@@ -43,9 +43,7 @@ export function findSuspects({ rest }: Scan): Span[] {
     (left, pattern) => blank(left, spansOf(pattern, left)),
     rest,
   );
-  return spansOf(TOKEN, text).filter(
-    (span) => isCodeLike(cut(text, span)) && !labels(before(text, span), 'phone'),
-  );
+  return spansOf(TOKEN, text).filter((span) => isCodeLike(cut(text, span)));
 }
 
 /** Shapes that are innocent in a report, and a code in a text that verifies: 12-04-27, QXZPLM, Birne42. */
@@ -54,7 +52,8 @@ export function holdsDisguisedCode({ shown, skeleton, rest, sums }: Scan): boole
   if (sums.length === 0 && VOWELLESS.test(skeleton)) return true;
   return spansOf(shapes, shown).some((span) => {
     const lead = before(skeleton, span);
-    if (sums.some(({ start, end }) => start <= span.start && span.start < end)) return false;
+    if (sums.some(({ start, end, currency }) => currency && start <= span.start && span.start < end))
+      return false;
     if (mentions(cut(rest, span), 'bank', 'card', 'prose')) return false;
     const written = cut(skeleton, span);
     // In KEY FOOD, the first word is no cue.

@@ -16,12 +16,14 @@ const LONGEST_CODE = 8;
 const IN_WEB_ADDRESS = /[a-z]\.[a-z]{2,4}\/\S*$/;
 const USUAL_CODE = /^(?:\d[ -]?){6}$/;
 
+const isLast = (shown: string, span: Span): boolean => /^[^\d\sa-zа-я]*$/i.test(after(shown, span));
+
 function isReference({ rest }: Scan, suspect: Span): boolean {
   const token = cut(rest, suspect);
   return (
     token.split(/\s/).every((part) => digitsIn(part) > LONGEST_CODE) ||
     (/^\D{3}/.test(token) && opensWith(token, 'reference')) ||
-    labels(before(rest, suspect), 'reference', 'account') ||
+    labels(before(rest, suspect), 'reference', 'account', 'phone') ||
     IN_WEB_ADDRESS.test(before(rest, suspect)) ||
     opensWith(after(rest, suspect), 'endingAfter')
   );
@@ -32,7 +34,10 @@ function isInName(party: Party | undefined, suspect: Span): boolean {
   const { shown, rest, sums } = party.text;
   const hasWord = /(?:^| )[^\d\s-]{2,}(?: |$)|[^\d\s-]{4}/.test(cut(rest, party));
   if (/[a-z]/.test(cut(rest, suspect))) return hasWord || party.introduced === 'surely';
-  if (closesWith(rest.slice(party.start, suspect.start), 'joiner', 'toOrFrom')) return false;
+  const followsSmallWord =
+    / \S+ $/.test(before(rest, suspect, party.start)) &&
+    closesWith(before(rest, suspect), 'joiner', 'toOrFrom');
+  if (followsSmallWord) return false;
   if (party.introduced !== 'not') return hasWord;
   // A name that only opens the text may be the service that sends the code.
   const mayBeSender = party.start === 0 && sums.length > 0 && !isInCapitals(cut(shown, party));
@@ -58,8 +63,6 @@ function isStray({ shown, rest }: Scan, suspect: Span, settled: Settled): boolea
   if (USUAL_CODE.test(token)) return suspect.start > 0 && /^ [A-Z]{2}/.test(tail);
   return !isLast(shown, suspect) || (settled === 'byBalance' && !/\s$/.test(before(shown, suspect)));
 }
-
-const isLast = (shown: string, span: Span): boolean => /^[^\d\sa-zа-я]*$/i.test(after(shown, span));
 
 /** Six digits are a shop's only where the payment is said to be over, and more of the report follows. */
 function isLikelierCode({ shown, rest }: Scan, suspect: Span, settled: Settled): boolean {

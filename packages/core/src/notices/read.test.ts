@@ -61,6 +61,9 @@ describe('the filter', () => {
     'Paid 4.20 EUR at Market *482913*',
     'Paid 4.20 EUR at Market, X4827',
     'Confirm with 12-04-27',
+    'For your new phone: 482913',
+    'Sie brauchen noch 482913',
+    'Ваш знак Ж7Л9Ф2',
   ])('drops a code that poses as something else: %s', (text) => {
     expect(read(text)).toEqual({ result: 'secret' });
   });

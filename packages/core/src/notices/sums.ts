@@ -121,7 +121,8 @@ export function findSums(shown: string, skeleton: string): Sum[] {
       withoutUnit(place);
     if (sum) sums.push(signed(skeleton, sum));
   }
-  return sums;
+  // With no other sum to vouch for it, a whole number without a currency may be a code.
+  return sums.filter(({ currency, figure }) => sums.length > 1 || currency || DECIMALS.test(figure));
 }
 
 /** Whether these digits are a sum's figure, as after "card" in "paid by card 1450 EUR". */

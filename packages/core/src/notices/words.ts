@@ -12,8 +12,8 @@ export interface Word extends Span {
 
 // prettier-ignore
 const BANK_TALK: Topic[] = [
-  'card', 'account', 'number', 'endsIn', 'endingAfter', 'phone', 'balance', 'extra', 'term',  'done', 'instalments',
-  'refund', 'cancelled', 'income', 'expense', 'movement', 'noParty', 'declined', 'negation', 'at', 'toOrFrom',
+  'card', 'account', 'number', 'endsIn', 'endingAfter', 'phone', 'balance', 'extra', 'term', 'done',
+  'instalments', 'payment', 'cancelled', 'noParty', 'declined', 'negation', 'at', 'toOrFrom',
   'afterName', 'joiner', 'prose',
 ];
 

@@ -85,7 +85,7 @@ export const en: Vocabulary = {
     to (dispute|report|block), questions, (didn't|did not) (make|do|perform|authori[sz]e),
     you will (get|earn), get ready, (for|more) (info*|details|help|enq*|assistance), will (appear|show),
     tap to (add|see|view|split|categori*), (view|see|check) (your |more |the )?(details|balance), need help,
-    split (it|this|the bill), enjoy, have a (nice|good|great), bon appetit`,
+    split (it|this|the bill), enjoy, have a (nice|good|great), bon appetit, query, queries`,
   redacted: 'content hidden',
   declined: `declin*, denied, reject*, refused, fail*, unsuccessful*, insufficient, not enough, blocked,
     frozen, unable, unpaid, bounced, attempt*, tried,

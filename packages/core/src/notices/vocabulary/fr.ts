@@ -70,7 +70,7 @@ export const fr: Vocabulary = {
     (est ce|êtes vous) ~ (vous|toi|l'origine), authentifiez, souhaite*, voulez, veux, accepte[zr],
     vérifie[zr], inhabituel*, suspect*, rappelle, confirmation (requise|nécessaire), nécessite, sollicite,
     (autorise|approuve|vérifie) (ton|ta|le|la|ce), (valide|confirme) (ce|cet|cette), autoriser, signe[zr],
-    signature, aimerait, voudrait, relance`,
+    aimerait, voudrait, relance, (votre|ta) signature`,
   notNow: `sera, seront, serez, seras, aura, va, demain, à venir, prévue?s?, rappel, dans # jours, ce mois,
     cette semaine, (mois|semaine) derni*, pensez, bilan, récap*, seuil, modifié, mis en place,
     prélèver(a|ons|ont), débiter(a|ons|ont), bientôt, prochainement, atteint, désormais, passe à, augment*,
