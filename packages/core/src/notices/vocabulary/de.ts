@@ -112,7 +112,7 @@ export const de: Vocabulary = {
     jetzt, *betrag, h(ö|oe)he, datum, hallo, guten (tag|morgen), danke?, vielen, bitte, kontaktlos*,
     aktuelle?[rs]?, vorgemerkt*, verwendungszweck, *wecker, *alarm, *benachrichtigung, *mitteilung, *info,
     sepa, echtzeit, geld, wieder, abo, ueber, über, liegt, vor, raus, da, eben, bereits, automatisch*,
-    online, mobil*, monatlich*, virtuell*, folgende*, gab, gibt, konto, insgesamt, wert, unser*, sofort,
-    direkt, als, geehrter?, sehr, liebe[r]?, abend, früh, alles, klar, wie, auftrag, echtzeit*, kategorie,
-    betreff, nachricht, bestellung`,
+    online, monatlich*, virtuell*, folgende*, gab, gibt, konto, insgesamt, wert, unser*, sofort, direkt, als,
+    geehrter?, sehr, liebe[r]?, abend, früh, alles, klar, wie, auftrag, echtzeit*, kategorie, betreff,
+    nachricht, bestellung, mobile[mnrs]?`,
 };
