@@ -15,8 +15,14 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => v
 process.on('exit', () => running.forEach((child) => child.kill()));
 
 /** Runs a Node program for as long as this one runs. When either ends, so does everything else. */
-export function runAlongside(name: string, nodeArguments: string[], env: Record<string, string>): void {
+export function runAlongside(
+  name: string,
+  nodeArguments: string[],
+  env: Record<string, string>,
+  cwd = '.',
+): void {
   const child = spawn(process.execPath, nodeArguments, {
+    cwd,
     env: { ...process.env, ...env },
     stdio: ['ignore', 'inherit', 'inherit'],
   });

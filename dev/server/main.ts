@@ -62,9 +62,10 @@ ready = true;
 const expo = createRequire(new URL('../app/', import.meta.url)).resolve('expo/bin/cli');
 runAlongside(
   'Expo',
-  ['--dns-result-order=ipv4first', expo, 'start', 'dev/app', '--localhost', '--port', String(webPort)],
+  ['--dns-result-order=ipv4first', expo, 'start', '--localhost', '--port', String(webPort)],
   // Headless, Expo neither downloads its debugger nor announces itself to the local network.
   { EXPO_PUBLIC_API_URL: apiUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  'dev/app',
 );
 await untilAnswering(`http://127.0.0.1:${webPort}/status`);
 

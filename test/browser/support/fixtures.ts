@@ -48,10 +48,12 @@ export const test = base.extend({
     expect(faults, 'the console stays clean and no other origin is contacted').toEqual([]);
   },
 
-  prepareDevice: ({ server, now, faults }, use) =>
+  prepareDevice: ({ server, now, faults, serviceWorkers }, use) =>
     use(async (context) => {
       watchDevice(context, server.url, faults);
       await context.setExtraHTTPHeaders(asNewClient());
+      // Playwright blocks workers with a register() that gives nothing back, which no browser does.
+      if (serviceWorkers === 'block') await context.addInitScript('delete Navigator.prototype.serviceWorker');
       if (now) await context.clock.install({ time: now });
       return context;
     }),
