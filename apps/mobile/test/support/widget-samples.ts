@@ -4,11 +4,11 @@ import {
   BLANK_ACCOUNT,
   BLANK_TRANSACTION,
   put,
-  UNSAVED,
   type Account,
   type Reminder,
   type Transaction,
 } from '@cardfold/core/rows';
+import { blankReminder, startingAt } from '@cardfold/core/reminders';
 import type { Language } from '@cardfold/core/text';
 import { widgetEntries, type WidgetFace, type WidgetSource } from '@cardfold/core/widget';
 import { createI18n } from '@/src/i18n';
@@ -58,23 +58,11 @@ const entry = (
 });
 
 const reminder = (title: string, dueDate: string, amount: string): Reminder => ({
-  ...UNSAVED,
-  id: dueDate,
-  ownerId: ME,
+  ...blankReminder(dueDate, dueDate),
+  ...startingAt({ day: dueDate, time: '09:00' }),
   title,
-  kind: 'bill',
-  dueAt: `${dueDate}T09:00:00.000Z`,
-  dueDate,
-  dueTime: '09:00',
-  repeat: 'monthly',
   amount,
   currency: 'EUR',
-  accountId: null,
-  categoryId: null,
-  cardId: null,
-  followsStatement: false,
-  settledThrough: null,
-  active: true,
 });
 
 const booksOf = (accounts: Account[], entries: Transaction[] = [], reminders: Reminder[] = []): Books => ({

@@ -7,11 +7,12 @@ import type { DayFigures } from './figures.ts';
 export type WidgetNotice = 'signedOut' | 'notReady' | 'noAccounts' | 'outdated';
 
 type Phrase =
+  | 'cards.amountAvailable'
   | `common.${'income' | 'spending' | 'today' | 'tomorrow'}`
   | `home.${'totalBalance' | 'monthNet'}`
   | `widget.${WidgetNotice}.${'title' | 'message'}`
   | `widget.due.${'today' | 'tomorrow' | 'later' | 'overdue' | 'nothing'}`
-  | `widget.${'add' | 'allCards' | 'available' | 'hidden' | 'noCards' | 'noReminders' | 'unrated' | 'updated'}`;
+  | `widget.${'add' | 'allCards' | 'hidden' | 'noCards' | 'noReminders' | 'unrated' | 'updated'}`;
 
 /** The user's language. */
 export interface Voice {
@@ -64,13 +65,12 @@ function cardLineOf({ card, position }: DayFigures['cards'][number], day: Day, t
       )
     : say('widget.due.nothing');
   const amount = amountOf(telling, position.available, card.currency);
-  const available = amount && say('widget.available', { amount });
-  const share = position.used === 0 ? 0 : Math.min(1, position.used / position.limit);
+  const available = amount && say('cards.amountAvailable', { amount });
   return {
     name: card.name,
     available,
     overLimit: showAmounts && position.available < 0,
-    used: showAmounts ? Math.round(share * 100) / 100 : 0,
+    used: showAmounts ? Math.round(Math.min(1, position.usage) * 100) / 100 : 0,
     payment,
     urgency,
     spoken: joined(', ', card.name, available, payment),

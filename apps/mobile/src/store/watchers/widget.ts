@@ -1,6 +1,7 @@
 import { widgetEntries } from '@cardfold/core/widget';
 import type { BackgroundRunner } from '../../services/background-runner';
 import { fetchRates } from '../actions/device';
+import { scheduleReminders } from '../actions/reminders';
 import { syncNow } from '../actions/sync';
 import { keepAmounts, restoreAmounts } from '../actions/widget';
 import { selectToday } from '../selectors/user';
@@ -46,7 +47,7 @@ function syncInBackground({ store, ready }: App, background: BackgroundRunner, w
     await ready;
     const synced = await store.dispatch(syncNow());
     if (synced) await store.dispatch(fetchRates()).catch(ignore);
-    await (synced ? writer.restamp() : writer.finish());
+    await Promise.all([synced ? writer.restamp() : writer.finish(), store.dispatch(scheduleReminders())]);
     return synced;
   });
   observe(
