@@ -236,3 +236,25 @@ test('the true balance is an adjustment, and neither spending nor income', async
   await expect(page.getByTestId('month-spending')).toContainText('€200.00');
   await expect(page.getByTestId('month-income')).toContainText('€0.00');
 });
+
+test('a viewer sees a shared card and its plans, and can change nothing', async ({
+  page,
+  newUser,
+  signIn,
+}) => {
+  const card = aCard();
+  const [owner, viewer] = [await newUser({ account: [card] }), await newUser({ account: [anAccount()] })];
+  await owner.save(aPlan(card, { date: '2027-02-12' }));
+  const budget = await owner.call('POST', '/budgets', { name: 'Family' });
+  await owner.call('PUT', `/budgets/${budget.id}/accounts/${card.id}`);
+  await owner.call('POST', `/budgets/${budget.id}/invites`, { email: viewer.email, role: 'viewer' });
+  await signIn(page, viewer);
+
+  await cardRow(page).click();
+  await expect(page.getByTestId('card-available')).toHaveText('€400.00');
+  await expect(button(page, 'Add entry to this account')).toBeDisabled();
+  await expect(button(page, /Record payment|Move dates|true balance|Add a plan|Edit account/)).toHaveCount(0);
+  await page.getByRole('link', { name: /^Sofa/ }).click();
+  await expect(page.getByTestId('instalment')).toHaveCount(3);
+  await expect(button(page, /purchase|Pay off/)).toHaveCount(0);
+});

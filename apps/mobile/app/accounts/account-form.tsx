@@ -1,12 +1,12 @@
 import type { Account } from '@cardfold/core/rows';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountFields } from '@/components/accounts/account-fields';
 import { AccountRemoval } from '@/components/accounts/account-removal';
 import { useAccountForm } from '@/components/accounts/use-account-form';
 import { ActionButton, GonePage, Page } from '@/components/ui';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useLingering } from '@/hooks/use-lingering';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAccountsById, selectRoles } from '@/src/store/selectors/books';
@@ -19,12 +19,7 @@ function AccountEditor({ account }: { account: Account | undefined }) {
   const { form, submit } = useAccountForm(account, useAppSelector(selectMainCurrency));
   const leave = useLeaveGuard(form.isDirty);
 
-  const finish = () =>
-    submit(async (changes) => {
-      const saved = await save(changes);
-      if (saved) leave();
-      return saved;
-    });
+  const finish = () => submit(save, leave);
   // The page underneath is the deleted account's own.
   const leaveBoth = () => leave(() => navigation.dispatch(StackActions.pop(2)));
 
@@ -45,9 +40,7 @@ export function AccountFormPage({ route }: StaticScreenProps<{ id?: string } | u
   const stored = useAppSelector((state) =>
     id && selectRoles(state)[id] === 'owner' ? selectAccountsById(state)[id] : undefined,
   );
-  // The editor stays up while its own Delete takes it off the screen.
-  const [opened] = useState(stored);
-  const account = stored ?? opened;
+  const account = useLingering(stored);
   return id && !account ? (
     <GonePage title={t('accounts.edit')} />
   ) : (

@@ -71,10 +71,8 @@ function PaymentForm({ card, payers }: { card: Card; payers: Account[] }) {
       const edit = recordPayment(card, { ...payment, id });
       const corrections = edit.ok && (await askAboutOpening(rowsWritten(edit.value)));
       if (!corrections) return false;
-      const saved = await save([...edit.value, ...corrections], t('payment.recorded'));
-      if (saved) leave();
-      return saved;
-    });
+      return save([...edit.value, ...corrections], t('payment.recorded'));
+    }, leave);
   const action =
     amount === null ? t('payment.title') : t('payment.record', { amount: money(amount, card.currency) });
 

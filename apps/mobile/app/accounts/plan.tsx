@@ -53,12 +53,7 @@ function PlanDetail({ card, purchase }: { card: Card; purchase: Purchase }) {
     });
     if (sure && payOff.ok) await save(payOff.value, t('plans.paidOff'));
   };
-  const remove = () =>
-    once(async () => {
-      const saved = await save(deletePlan(purchase), t('transactions.purchaseDeleted'));
-      if (saved) goBack();
-      return saved;
-    });
+  const remove = () => once(() => save(deletePlan(purchase), t('transactions.purchaseDeleted')), goBack);
 
   return (
     <>

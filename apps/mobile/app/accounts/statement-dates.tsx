@@ -36,11 +36,7 @@ function DatesForm({ card, month }: { card: Card; month: Month }) {
 
   async function move(dates: StatementDates): Promise<boolean> {
     const edit = moveDates(card, books, month, dates);
-    if (edit.ok) {
-      const saved = await save(edit.value, t('matching.datesSaved'));
-      if (saved) leave();
-      return saved;
-    }
+    if (edit.ok) return save(edit.value, t('matching.datesSaved'));
     const { error } = edit;
     if (error === 'closingOutOfRange') setError('closes', { message: `cards.problems.${error}` });
     else if (error === 'dueOutOfRange') setError('due', { message: `cards.problems.${error}` });
@@ -51,7 +47,7 @@ function DatesForm({ card, month }: { card: Card; month: Month }) {
   return (
     <Page
       title={t('matching.moveDates')}
-      footer={<ActionButton label={t('common.save')} onPress={() => submit(move)} />}
+      footer={<ActionButton label={t('common.save')} onPress={() => submit(move, leave)} />}
     >
       <Stack gap="xs">
         <Label variant="title">{statementName(month)}</Label>
@@ -71,7 +67,7 @@ function DatesForm({ card, month }: { card: Card; month: Month }) {
           quiet
           icon="refresh"
           label={t('matching.restore')}
-          onPress={() => submit(() => move(usual))}
+          onPress={() => submit(() => move(usual), leave)}
         />
       )}
     </Page>

@@ -60,10 +60,8 @@ function BalanceForm({ account }: { account: Account }) {
       const edit = setTrueBalance(account, ledger, { id, balance }, today);
       if (!edit.ok)
         setError('figure', { message: edit.error === 'alreadyTrue' ? 'matching.alreadyTrue' : edit.error });
-      const saved = edit.ok && (await save(edit.value, t('matching.adjusted')));
-      if (saved) leave();
-      return saved;
-    });
+      return edit.ok && save(edit.value, t('matching.adjusted'));
+    }, leave);
 
   return (
     <Page

@@ -89,13 +89,13 @@ export function useAccountForm(stored: Account | undefined, currency: CurrencyCo
     (values) => accountFormSchema(values, locale),
     accountInputOf(account, locale),
   );
-  const submit = (save: (changes: Change[]) => Promise<boolean>) =>
+  const submit = (save: (changes: Change[]) => Promise<boolean>, onSaved?: () => void) =>
     form.submit(async (details) => {
       const edited = withDetails(account, details);
       const before = isCard(edited) && onOldDays(account, edited);
       const changes = before ? await changeOfDays(before, edited) : [put('account', edited)];
       return changes !== null && save(changes);
-    });
+    }, onSaved);
   return { form, submit };
 }
 

@@ -36,12 +36,7 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
   const active = exchangeOf(input, context.accounts) ? wanted : 'amount';
   const problems: EntryProblems = tried && !reading.ok ? reading.error : {};
 
-  const finish = (work: () => Promise<boolean>) =>
-    once(async () => {
-      const done = await work();
-      if (done) leave();
-      return done;
-    });
+  const finish = (work: () => Promise<boolean>) => once(work, leave);
   const save = () => {
     if (reading.ok) return finish(() => saveEdit(reading.value));
     setTried(true);
