@@ -1,5 +1,7 @@
+import { put } from '@cardfold/core/rows';
 import {
   anAccount,
+  anEntry,
   enterEmailAndCode,
   expect,
   expectAccessible,
@@ -102,6 +104,22 @@ test('a half-typed entry survives the lock, and takes none of its digits', async
   await page.keyboard.type(PIN);
   await button(page, 'Save').click();
   await expect.poll(() => me.rows('transaction')).toMatchObject([{ amount: '17.00' }]);
+});
+
+test('a long list keeps its place behind the lock, and hears no shortcut there', async ({ page }) => {
+  const [account] = await me.rows('account');
+  await me.save(Array.from({ length: 80 }, (_, at) => put('transaction', anEntry(account, `${at + 1}.00`))));
+  await page.goto('/transactions');
+  await press(page, PIN);
+  await shown(page, '−€79.00').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(shown(page, '−€52.00')).toBeInViewport();
+
+  await leaveFor(page, 70);
+  await expectLocked(page);
+  await page.keyboard.type(`n${PIN}`);
+  await expect(shown(page, '−€52.00')).toBeInViewport();
+  await expect(page).toHaveURL('/transactions');
 });
 
 test('links, Back, a new tab and a clock set back all meet the lock', async ({ page, context }) => {

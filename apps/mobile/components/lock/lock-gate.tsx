@@ -4,6 +4,7 @@ import { Mark } from '@/components/shell/brand';
 import { CoveredContext, QuestionHost } from '@/components/ui';
 import { useApp, useAppSelector } from '@/hooks/use-store';
 import { selectLocked, selectLockOn } from '@/src/store/selectors/lock';
+import { Backstage } from './backstage';
 import { Unlock } from './unlock';
 
 function usePrivacyScreen() {
@@ -19,7 +20,7 @@ function usePrivacyScreen() {
 }
 
 /**
- * Stands in front of the whole app. What is behind it is not laid out, drawn, focused or read aloud, but it
+ * Stands in front of the whole app. What is behind it is not drawn, focused or read aloud, but it
  * keeps running: a form keeps its input and the navigator follows links, which under `Activity` it would miss.
  */
 export function LockGate({ children }: { children: ReactNode }) {
@@ -34,26 +35,22 @@ export function LockGate({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <View aria-hidden={covered} style={covered ? styles.covered : styles.app}>
+      <Backstage covered={covered} locked={locked}>
         <CoveredContext value={covered}>{built && children}</CoveredContext>
-      </View>
-      {locked ? (
-        <QuestionHost>
-          <Unlock />
-        </QuestionHost>
-      ) : (
-        covered && (
-          <View style={styles.veil}>
+      </Backstage>
+      {covered && (
+        <View style={[StyleSheet.absoluteFill, !locked && styles.centre]}>
+          {locked ? (
+            <QuestionHost>
+              <Unlock />
+            </QuestionHost>
+          ) : (
             <Mark size={96} />
-          </View>
-        )
+          )}
+        </View>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  app: { flex: 1 },
-  covered: { display: 'none' },
-  veil: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ centre: { alignItems: 'center', justifyContent: 'center' } });
