@@ -16,6 +16,7 @@ import { ReminderFields } from '@/components/reminders/reminder-fields';
 import { ActionButton, GonePage, Page } from '@/components/ui';
 import { useFormats } from '@/hooks/use-formats';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useLingering } from '@/hooks/use-lingering';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useApp, useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -44,18 +45,16 @@ function ReminderEditor({ stored }: { stored: Reminder | undefined }) {
   const currency = currencyWith(useWatch({ control, name: 'accountId' }));
   const leave = useLeaveGuard(isDirty);
 
-  const finish = async (details: ReminderDetails) => {
+  const finish = (details: ReminderDetails) => {
     // Asked within the tap, or a browser would not show its question.
     void dispatch(askToNotify());
-    const saved = await save([put('reminder', withDetails(reminder, details, { day: shown.day, currency }))]);
-    if (saved) leave();
-    return saved;
+    return save([put('reminder', withDetails(reminder, details, { day: shown.day, currency }))]);
   };
 
   return (
     <Page
       title={t(stored ? 'reminders.edit' : 'reminders.newTitle')}
-      footer={<ActionButton label={t('common.save')} onPress={() => submit(finish)} />}
+      footer={<ActionButton label={t('common.save')} onPress={() => submit(finish, leave)} />}
     >
       <ReminderFields control={control} currency={currency} />
     </Page>
@@ -65,7 +64,8 @@ function ReminderEditor({ stored }: { stored: Reminder | undefined }) {
 export function ReminderFormPage({ route }: StaticScreenProps<{ id?: string } | undefined>) {
   const { t } = useTranslation();
   const id = route.params?.id;
-  const stored = useAppSelector((state) => selectReminder(state, id ?? ''));
+  const lastSeen = useLingering(useAppSelector((state) => selectReminder(state, id ?? '')));
+  const stored = lastSeen?.id === id ? lastSeen : undefined;
   return id && !stored ? (
     <GonePage title={t('reminders.edit')} />
   ) : (

@@ -1,4 +1,4 @@
-import { openingCorrections } from '@cardfold/core/entry';
+import { rowsWritten } from '@cardfold/core/entry';
 import {
   firstOpen,
   paymentCurrencies,
@@ -16,6 +16,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAccountChoices } from '@/components/accounts/use-account-choices';
+import { useOpeningQuestion } from '@/components/entry/use-opening-question';
 import { OccurrenceItem } from '@/components/reminders/occurrence-item';
 import {
   ActionButton,
@@ -27,7 +28,6 @@ import {
   LinkButton,
   ListSurface,
   Page,
-  useAsk,
 } from '@/components/ui';
 import { useFormats } from '@/hooks/use-formats';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -42,7 +42,7 @@ import { selectToday } from '@/src/store/selectors/user';
 function PaymentForm({ payable }: { payable: Payable }) {
   const { t } = useTranslation();
   const { locale } = useFormats();
-  const ask = useAsk();
+  const askAboutOpening = useOpeningQuestion();
   const save = useSave();
   const once = useOnce();
   const books = useAppSelector(selectBooks);
@@ -59,25 +59,11 @@ function PaymentForm({ payable }: { payable: Payable }) {
   const sources = useAccountChoices(accounts.filter(({ id }) => id !== cardId));
   const cards = useAccountChoices(accounts.filter(({ type }) => type === 'credit'));
 
-  const finish = async (changes: Change[]) => {
-    const saved = await save(changes, t('reminders.markedPaid'));
-    if (saved) leave();
-    return saved;
-  };
+  const finish = (changes: Change[]) => save(changes, t('reminders.markedPaid'));
   const record = async (details: PaymentDetails) => {
     const paid = payOccurrence(payable, books, details);
     if (!paid.ok) return false;
-    const entries = paid.value.flatMap(({ kind, row }) => (kind === 'transaction' ? row : []));
-    const early = openingCorrections(entries, [], books.tables.account, books.userId);
-    if (early.length === 0) return finish(paid.value);
-    const corrections = await ask<Change[]>({
-      title: t('entry.earlyTitle'),
-      message: t('entry.earlyMessage'),
-      choices: [
-        { value: early, label: t('entry.earlyIncluded') },
-        { value: [], label: t('entry.earlyNotIncluded') },
-      ],
-    });
+    const corrections = await askAboutOpening(rowsWritten(paid.value));
     return corrections !== null && finish([...paid.value, ...corrections]);
   };
 
@@ -88,12 +74,12 @@ function PaymentForm({ payable }: { payable: Payable }) {
         <>
           <LinkButton
             label={t('reminders.withoutEntry')}
-            onPress={() => once(() => finish([settleThrough(reminder, occurrence.day)]))}
+            onPress={() => once(() => finish([settleThrough(reminder, occurrence.day)]), leave)}
           />
           {sources.length > 0 && (
             <ActionButton
               label={t(toCard ? 'reminders.recordPayment' : 'reminders.recordExpense')}
-              onPress={() => submit(record)}
+              onPress={() => submit(record, leave)}
             />
           )}
         </>

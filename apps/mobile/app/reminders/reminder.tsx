@@ -73,11 +73,9 @@ export function ReminderPage({ route }: StaticScreenProps<{ id: string }>) {
   if (!reminder) return <GonePage title={t('places.Reminders')} />;
 
   const edit = () => navigation.navigate('ReminderForm', { id: reminder.id });
-  const remove = async () => {
+  const remove = () => {
     setDeleted(reminder);
-    const saved = await save([erase('reminder', reminder)], t('reminders.deleted'));
-    if (saved) goBack();
-    return saved;
+    return save([erase('reminder', reminder)], t('reminders.deleted'));
   };
 
   return (
@@ -89,7 +87,7 @@ export function ReminderPage({ route }: StaticScreenProps<{ id: string }>) {
             icon="trash-outline"
             tone="expense"
             label={t('reminders.delete')}
-            onPress={() => once(remove)}
+            onPress={() => once(remove, goBack)}
           />
           {!reminder.followsStatement && (
             <IconButton icon="create-outline" label={t('reminders.edit')} onPress={edit} />

@@ -6,6 +6,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountChoices } from '@/components/accounts/use-account-choices';
+import { categoryChoice } from '@/components/categories/category-choice';
 import { FormChoice, FormDay, FormText, Inline, Tile } from '@/components/ui';
 import { useCategories } from '@/hooks/use-categories';
 import { useAppSelector } from '@/hooks/use-store';
@@ -31,15 +32,10 @@ function MoneyFields({ control, currency }: FieldsProps) {
   const accounts = useAccountChoices(writable);
   const cards = useAccountChoices(writable.filter(({ type }) => type === 'credit'));
   // Until another is chosen, the category is the kind's usual one and changes with it.
-  const categories = offeredCategories(
-    useCategories().all,
-    'expense',
-    categoryId ?? usualCategoryId(kind),
-  ).map(({ id, label, icon, color }) => ({
-    value: categoryId === null && id === usualCategoryId(kind) ? null : id,
-    label,
-    leading: <Tile icon={icon} color={color} size={40} />,
-  }));
+  const usualId = categoryId === null ? usualCategoryId(kind) : null;
+  const categories = offeredCategories(useCategories().all, 'expense', categoryId ?? usualId)
+    .map(categoryChoice)
+    .map((choice) => (choice.value === usualId ? { ...choice, value: null } : choice));
 
   return (
     <>
