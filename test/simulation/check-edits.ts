@@ -79,7 +79,9 @@ export function checkEdits(journal, truth, listed) {
       complain('The latest version was lost', [stored, latest[0]]);
     const explains = (version) =>
       stampsOf(version.edit, 'taken', 'unknown').includes(stored.updatedAt) && isStored(version);
-    if (stored && !ofRow.some(explains)) complain('Nobody saved this', stored);
+    // The server copies a deleted user's category, and the first edit of the copy may have died in a crash.
+    const isCopy = ofRow[0].kind === 'category' && ofRow[0].row.updatedAt === stored?.updatedAt;
+    if (stored && !isCopy && !ofRow.some(explains)) complain('Nobody saved this', stored);
   }
 
   for (const row of truth.transaction.values()) if (!versionsById.has(row.id)) complain('Doubled', row);

@@ -52,8 +52,8 @@ export class Device {
     this.network = 'offline';
     await this.sync(this.tabs[0]);
     this.network = network;
-    const { books, outbox, complete } = this.tabs[0].store.getState().replica;
-    if (!complete || outbox.some(({ changes }) => changes[0].kind === 'instalmentPlan')) return;
+    const { books, complete } = this.tabs[0].store.getState().replica;
+    if (!complete) return;
     for (const id of brokenPlans(Object.values(books.tables.instalmentPlan), rowsIn(books.ledger, {})))
       this.complain(`shows part of plan ${id} after a crash`);
   }

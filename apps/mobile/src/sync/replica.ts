@@ -2,11 +2,13 @@ import { dayOf, monthOf, shiftMonth, type Month } from '@cardfold/core/calendar'
 import { patchLedger, patchTables, type Books } from '@cardfold/core/ledger';
 import {
   erase,
+  instalmentId,
   put,
   ROW_SCHEMAS,
   UNSAVED,
   type Change,
   type Id,
+  type Kind,
   type Transaction,
 } from '@cardfold/core/rows';
 import type { KeyValueStore } from '../services/storage';
@@ -34,7 +36,12 @@ interface Surroundings {
   onView: (view: ReplicaView) => void;
 }
 
-export const keyOfRow = ({ kind, row }: { kind: string; row: { id: Id } }): string => `${kind} ${row.id}`;
+interface Named {
+  kind: Kind;
+  row: { id: Id };
+}
+
+export const keyOfRow = ({ kind, row }: Named): string => `${kind} ${row.id}`;
 
 const isNew = ({ row }: Pick<Change, 'row'>) => row.updatedAt === UNSAVED.updatedAt;
 
@@ -107,13 +114,27 @@ export class Replica {
   }
 
   /** The server's version of a change's row. */
-  stored({ kind, row: { id } }: Change): Change | null {
+  stored({ kind, row: { id } }: Named): Change | null {
     const row = kind === 'transaction' ? this.copy.byId.get(id) : this.copy.tables[kind][id];
     return row ? put(kind, row) : null;
   }
 
-  private current(change: Change) {
+  private current(change: Named) {
     return this.unsent.get(keyOfRow(change)) ?? this.stored(change);
+  }
+
+  /** A plan replaces all its instalments, as on the server, also those that another device has added since. */
+  private instalmentsReplacedBy(change: Change): Change[] {
+    const before = change.kind === 'instalmentPlan' ? this.current(change) : null;
+    if (before?.kind !== 'instalmentPlan') return [];
+    return Array.from({ length: before.row.count }, (_, at) => instalmentId(before.row.id, at + 1)).flatMap(
+      (id) => {
+        const found = this.current({ kind: 'transaction', row: { id } });
+        return found?.kind === 'transaction' && found.row.instalmentPlanId
+          ? erase(found.kind, found.row)
+          : [];
+      },
+    );
   }
 
   /** The row as the server will store it. Fields that this version does not know stay. */
@@ -133,8 +154,11 @@ export class Replica {
     if (sources.every((source, at) => source === this.shownFrom[at])) return;
     this.shownFrom = sources;
 
-    const changes = groups.flatMap((group) => (group.refusal ? [] : group.changes));
-    this.unsent = new Map(changes.map((change) => [keyOfRow(change), change]));
+    this.unsent = new Map();
+    for (const { changes } of groups.filter(({ refusal }) => !refusal)) {
+      const cleared = changes.flatMap((change) => this.instalmentsReplacedBy(change));
+      for (const change of [...cleared, ...changes]) this.unsent.set(keyOfRow(change), change);
+    }
     const removed = new Map<Id, Month>();
     const added: Transaction[] = [];
     for (const { kind, row } of this.unsent.values()) {
