@@ -37,7 +37,7 @@ function InvitationForm({ budget }: { budget: Budget }) {
 
   return (
     <Page
-      title={t('sharing.inviteTo', { name: budget.name })}
+      title={t('sharing.invite')}
       footer={<ActionButton label={t('sharing.sendInvitation')} busy={isSubmitting} onPress={send} />}
     >
       <ConnectionNotice />

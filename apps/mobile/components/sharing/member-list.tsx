@@ -59,6 +59,7 @@ function MemberItem({ member, dismissible }: { member: Membership; dismissible: 
       testID="member"
       leading={<Tile icon={pending ? 'mail' : 'person'} tone={pending ? 'warning' : 'accent'} size={40} />}
       title={isMe ? t('sharing.you') : (name ?? t('sharing.pending'))}
+      titleLines={1}
       detail={
         <Stack gap="xs">
           <Label variant="detail" tone="secondary">
