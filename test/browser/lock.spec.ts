@@ -51,7 +51,7 @@ async function expectLocked(page) {
 
 let me;
 
-test.use({ viewport: SMALL_PHONE, serviceWorkers: 'allow' });
+test.use({ viewport: SMALL_PHONE });
 test.beforeEach(async ({ page, newUser, signIn }) => {
   me = await newUser({ account: [anAccount({ name: 'Nest egg', openingBalance: '4321.00' })] });
   await signIn(page, me);
