@@ -65,7 +65,15 @@ export default defineConfig(
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['.*[lL]abel', '(accessibilityH|h)int', '.*[tT]itle', 'placeholder', 'message', 'text', 'alt'],
+            include: [
+              '.*[lL]abel',
+              '(accessibilityH|h)int',
+              '.*[tT]itle',
+              'placeholder',
+              'message',
+              'text',
+              'alt',
+            ],
           },
           // A string handed to a function or put in an object is a key or an option.
           callees: { exclude: ['.*'] },
