@@ -5,16 +5,16 @@ import { join, relative, resolve } from 'node:path';
 
 export const APP = resolve('apps/mobile');
 
-const require = createRequire(join(APP, 'package.json'));
+const fromApp = createRequire(join(APP, 'package.json'));
 const GENERATED = ['android', 'ios', 'dist', '.expo', 'node_modules'];
 
-export const { IOSConfig, XML } = require('expo/config-plugins');
+export const { IOSConfig, XML } = fromApp('expo/config-plugins');
 
 export const read = (...path) => readFileSync(join(...path), 'utf8');
 
 /** Runs Expo's command line and gives its output. A failure throws with what it printed. */
 export const expo = (cwd, ...words) =>
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...words], {
+  execFileSync(process.execPath, [fromApp.resolve('expo/bin/cli'), ...words], {
     cwd,
     encoding: 'utf8',
     stdio: 'pipe',
@@ -42,7 +42,7 @@ export function linkedLibraries(platform) {
     JSON.parse(
       execFileSync(
         process.execPath,
-        [require.resolve('expo/bin/autolinking'), command, '-p', name, '--json'],
+        [fromApp.resolve('expo/bin/autolinking'), command, '-p', name, '--json'],
         { cwd: APP, encoding: 'utf8' },
       ),
     );

@@ -7,7 +7,7 @@ const PLUS =
   'M10.75 5.25a1.25 1.25 0 0 1 2.5 0v5.5h5.5a1.25 1.25 0 0 1 0 2.5h-5.5v5.5a1.25 1.25 0 0 1-2.5 0v-5.5h-5.5a1.25 1.25 0 0 1 0-2.5h5.5z';
 const GAP = 8;
 const LEAST_SIZE = 10;
-const METER = { width: 84, height: 5, radius: 3 };
+const METER = { height: 5, radius: 3 };
 
 export const addButton = (target: Target, ground: string, color: string): Box =>
   box(
@@ -88,7 +88,8 @@ export function reminderBlock(line: ReminderLine, { width, height }: Extent, ink
 export function cardBlock(line: CardLine, { width, height }: Extent, ink: Ink): Box {
   const shown = line.available !== '';
   const available = Math.min(widthOf(line.available, 12), Math.floor(width * 0.68));
-  const used = Math.round(METER.width * line.used);
+  const meter = Math.round(width / 4);
+  const used = Math.round(meter * line.used);
   return box(
     { width, height, centred: true, gap: 1, target: line },
     box(
@@ -107,11 +108,11 @@ export function cardBlock(line: CardLine, { width, height }: Extent, ink: Ink): 
       { row: true, width, gap: GAP },
       shown &&
         box(
-          { ...METER, ground: ink.border },
+          { ...METER, width: meter, ground: ink.border },
           used > 0 && box({ ...METER, width: used, ground: line.overLimit ? ink.overdue : ink.accent }),
         ),
       fitted(line.payment, {
-        width: shown ? width - METER.width - GAP : width,
+        width: shown ? width - meter - GAP : width,
         size: 11,
         right: shown,
         bold: line.urgency !== 'later',

@@ -123,6 +123,7 @@ export function sampleFaces(language: Language): Record<string, WidgetFace> {
     extreme: facesOf(EXTREME)[0],
     hidden: facesOf(USUAL, false)[0],
     bare: facesOf(booksOf([account('Cash', { openingBalance: '120.00' })]))[0],
+    missingRate: facesOf(booksOf([account('Cash', {}), account('Lira', { currency: 'TRY' })]))[0],
     noAccounts: facesOf(booksOf([]))[0],
     signedOut: facesOf('signedOut')[0],
     notReady: facesOf('notReady')[0],
