@@ -16,8 +16,8 @@ const stampsOf = (edit, ...outcomes) =>
 const takenAt = (edit) => stampsOf(edit, 'taken').sort().at(-1);
 
 function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) groups.get(keyOf(item))?.push(item) ?? groups.set(keyOf(item), [item]);
+  const groups = new Map(items.map((item) => [keyOf(item), []]));
+  for (const item of items) groups.get(keyOf(item)).push(item);
   return groups;
 }
 

@@ -17,7 +17,7 @@ test.for(seeds)('sync loses, doubles and leaks nothing (seed %i)', { timeout: 90
     for (const outcome of new Set(sendings.map((each) => each.outcome)))
       counts[`edits ${outcome}`] = (counts[`edits ${outcome}`] ?? 0) + 1;
   }
-  if (process.env.OPERATIONS) console.info(JSON.stringify({ seed, ...counts }));
+  if (process.env.OPERATIONS) console.info(JSON.stringify({ seed, ...counts, faults }));
   expect(faults.slice(0, 10)).toEqual([]);
   // A run in which nothing went wrong on the way would prove nothing.
   const hardships = ['crashes', 'lost answers', 'repeated requests', 'edits clockAhead'];

@@ -1,6 +1,6 @@
 import type { Month } from '@cardfold/core/calendar';
 import type { Flows, Ledger, TableKind, Tables } from '@cardfold/core/ledger';
-import type { Change, Id } from '@cardfold/core/rows';
+import { UNSAVED, type Change, type Id } from '@cardfold/core/rows';
 import { readJson, type KeyValueStore, type StorageWrite } from '../services/storage';
 import { assertReadable, FORMAT } from './format';
 import { encodeMonth } from './month-codec';
@@ -23,13 +23,22 @@ export interface Manifest {
   cursor: string | null;
   /** Whether a pull has ever reached the end, so that the balances are whole. */
   complete: boolean;
+  /** Tombstones are not kept. The latest one's stamp stands for them all. */
+  lastDeletion: string;
   /** The cursor at which each part was written, which ends its key. */
   parts: Record<Part, string>;
   /** Balances come from here until the month has been read. */
   flows: Record<Month, Flows>;
 }
 
-export const NO_MANIFEST: Manifest = { format: FORMAT, cursor: null, complete: false, parts: {}, flows: {} };
+export const NO_MANIFEST: Manifest = {
+  format: FORMAT,
+  cursor: null,
+  complete: false,
+  lastDeletion: UNSAVED.updatedAt,
+  parts: {},
+  flows: {},
+};
 
 const keyOf = (part: Part, { parts }: Manifest) => `${COPY_FOLDER}${part}@${parts[part]}`;
 

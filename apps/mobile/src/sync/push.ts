@@ -30,9 +30,7 @@ function restamped(replica: Replica, waiting: Group[], taken: Group[]): Group[] 
   stamper.rewind();
   stamper.after(taken.flatMap(({ changes }) => changes.map(({ row }) => row.updatedAt)));
   return waiting.map((group) => {
-    const updatedAt = stamper.after(
-      group.changes.flatMap((change) => replica.stored(change)?.row.updatedAt ?? []),
-    );
+    const updatedAt = stamper.after(replica.storedStamps(group.changes));
     return { ...group, changes: group.changes.map(({ kind, row }) => put(kind, { ...row, updatedAt })) };
   });
 }

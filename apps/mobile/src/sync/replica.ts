@@ -101,7 +101,10 @@ export class Replica {
     const months = [
       ...new Set(versions.flatMap(({ kind, row }) => (kind === 'transaction' ? monthOf(row.date) : []))),
     ];
-    const updatedAt = this.stamper.after(versions.map(({ row }) => row.updatedAt));
+    const updatedAt = this.stamper.after([
+      ...versions.map(({ row }) => row.updatedAt),
+      ...this.storedStamps(edit),
+    ]);
     const changes = edit.map((change) => this.finished(change, updatedAt));
     const order = Math.max(Date.parse(updatedAt), (this.outbox.groups.at(-1)?.order ?? 0) + 1);
 
@@ -113,8 +116,12 @@ export class Replica {
     return changes.map(({ kind, row }, at) => before[at] ?? erase(kind, row));
   }
 
-  /** The server's version of a change's row. */
-  stored({ kind, row: { id } }: Named): Change | null {
+  /** The server's stamps that an edit must pass. A row that is not here may have been deleted, as before an Undo. */
+  storedStamps(edit: readonly Change[]): string[] {
+    return edit.map((change) => this.stored(change)?.row.updatedAt ?? this.copy.manifest.lastDeletion);
+  }
+
+  private stored({ kind, row: { id } }: Named): Change | null {
     const row = kind === 'transaction' ? this.copy.byId.get(id) : this.copy.tables[kind][id];
     return row ? put(kind, row) : null;
   }

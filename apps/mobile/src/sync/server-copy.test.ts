@@ -1,6 +1,6 @@
 import { newPlan, purchaseOf, replacePlan } from '@cardfold/core/cards';
 import { balanceOf, rowsIn } from '@cardfold/core/ledger';
-import { put } from '@cardfold/core/rows';
+import { erase, put } from '@cardfold/core/rows';
 import { expect, test } from 'vitest';
 import { aCard } from '../../../../packages/core/test/card-builders';
 import {
@@ -102,6 +102,20 @@ test('an unsent plan hides the instalments that another device has added', async
   link.beforePull = () => app.store.dispatch(saveEdit(withCount(3)));
   await sync(app);
   expect(debtOn(app)).toBe(60_100);
+});
+
+test('a row that is brought back outranks its deletion, even one stamped ahead of this clock', async () => {
+  const { app, elsewhere, entry } = await twoDevices();
+  await elsewhere([
+    erase('transaction', { ...entry, updatedAt: new Date(Date.now() + 50_000).toISOString() }),
+  ]);
+  await sync(app);
+  expect(rowsIn(booksOf(app).ledger, {})).toEqual([]);
+
+  const restarted = await startedApp(app.services);
+  await restarted.store.dispatch(saveEdit([put('transaction', entry)]));
+  await sync(restarted);
+  expect(debtOn(restarted)).toBe(100);
 });
 
 test('an unsent edit from a newer version is neither sent nor removed', async () => {

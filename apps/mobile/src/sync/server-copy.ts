@@ -21,6 +21,9 @@ interface MonthEdit {
   added: Transaction[];
 }
 
+const laterDeletion = (latest: string, { row }: Revision) =>
+  row.deleted && 'updatedAt' in row && row.updatedAt > latest ? row.updatedAt : latest;
+
 /** The rows that the server has sent this device, in memory and on disk. It holds no unsent edit. */
 export class ServerCopy {
   tables: Tables = NO_TABLES;
@@ -116,7 +119,8 @@ export class ServerCopy {
       const flows = Object.fromEntries(
         Object.entries(ledger).map(([month, bucket]) => [month, bucket.flows]),
       );
-      const manifest = { ...this.manifest, cursor, parts, flows, complete };
+      const lastDeletion = revisions.reduce(laterDeletion, this.manifest.lastDeletion);
+      const manifest = { ...this.manifest, cursor, parts, flows, complete, lastDeletion };
       await files.writeCopy(this.store, manifest, texts);
 
       Object.assign(this, { tables, ledger, manifest });
