@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { builtInCategoryId } from '@cardfold/core/ledger';
+import { read } from 'xlsx';
 import { drafts, post, turnOnDrafting } from './support/drafts.ts';
-import { button, saveEntry, tapKeys } from './support/entry.ts';
+import { button, saveEntry, spend, tapKeys } from './support/entry.ts';
 import { anAccount, anEntry, expect, expectAccessible, shown, test } from './support/index.ts';
 
 test.use({ build: 'dev' });
@@ -71,6 +73,26 @@ test('a code makes no draft, and is neither sent, stored nor logged', async ({ p
   const everything = JSON.stringify([seen, await context.storageState({ indexedDB: true })]);
   expect(everything).toContain('Demo Bank');
   expect(everything).not.toMatch(/\b482913\b|Your code|Market/);
+});
+
+test('an unapproved draft is in no request and no export', async ({ page, context }) => {
+  const sent = [];
+  context.on('request', (request) => sent.push(request.url(), request.postData()));
+  await post(page, ['Card spend 731.19 TRY at Zanzibar']);
+  await page.goto('/');
+  await expect(shown(page, '1 draft to review')).toBeVisible();
+  await spend(page, '7');
+  await expect.poll(() => sent.join()).toContain('"7.00"');
+
+  await page.goto('/export');
+  for (const format of ['CSV', 'JSON', 'Excel']) {
+    await page.getByRole('radio', { name: format }).click();
+    const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Export').click()]);
+    const bytes = await readFile(await file.path());
+    const content = format === 'Excel' ? JSON.stringify(read(bytes).Sheets) : bytes.toString();
+    expect(content).toContain('Lunch at Luna');
+    expect([content, ...sent].join()).not.toMatch(/Zanzibar|731\.19/);
+  }
 });
 
 test('Undo brings a draft back after a discard or an approval, and it ends as one entry', async ({
