@@ -128,3 +128,19 @@ test('members who delete their accounts while writing leave no trace, and fail n
   expect(device.live('transaction')).toHaveLength(answers.filter(({ status }) => status === 200).length);
   expect(JSON.stringify(device.everything())).not.toMatch(new RegExp(members.map(({ id }) => id).join('|')));
 });
+
+test('two devices that sign in to a new address at once get the same user', async () => {
+  const { owner, invite } = await household(first);
+  const email = freshEmail();
+  await invite({ email });
+  const held = await holdUser(first.database, owner.id);
+  const signingIn = [];
+  for (const server of [first, second]) {
+    signingIn.push(server.signIn(email));
+    await held.untilAWriteWaits(signingIn.length - 1);
+  }
+  await held.release();
+  const [phone, laptop] = await Promise.all(signingIn);
+  expect(laptop.id).toBe(phone.id);
+  expect(await laptop.rows('budget')).toHaveLength(1);
+});

@@ -12,7 +12,7 @@ export async function holdUser(database, userId: string) {
       `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
     );
   return {
-    untilAWriteWaits: () => expect.poll(waiting, { timeout: 20_000 }).toHaveLength(1),
+    untilAWriteWaits: (behind = 0) => expect.poll(waiting, { timeout: 20_000 }).toHaveLength(behind + 1),
     release: () => holder.end(),
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CodeRequest, VerifyAnswer, VerifyRequest } from '@cardfold/core/protocol';
-import { admit, clientAllowances, codeAllowances } from '@cardfold/core/sync';
+import { admit, clientAllowances, codeAllowances, userAt } from '@cardfold/core/sync';
+import type { Language } from '@cardfold/core/text';
 import { Injectable } from '@nestjs/common';
 import { normalizeIp } from '@nestjs/throttler';
 import { InjectRepository } from '@nestjs/typeorm';
@@ -10,7 +11,7 @@ import { signInMail } from '../mail/index.ts';
 import { SyncedRows } from '../sync/synced-rows.ts';
 import { LimitedMailer } from './limited-mailer.ts';
 import { RateLimits } from './rate-limits.ts';
-import { randomCode } from './secrets.ts';
+import { randomCode, randomToken } from './secrets.ts';
 import { Sessions } from './sessions.ts';
 import { SignInCodes } from './sign-in-codes.ts';
 
@@ -36,16 +37,27 @@ export class AuthService {
 
   async verify({ email, code }: VerifyRequest): Promise<VerifyAnswer> {
     const language = await this.codes.redeem(email, code);
-    const userId = (await this.users.findOneBy({ email }))?.id ?? randomUUID();
-    const admitted = await this.rows.write({
+    const token = randomToken();
+    for (;;) {
+      const admitted = await this.tryToAdmit(email, language, token);
+      if (admitted) return { token, ...admitted };
+    }
+  }
+
+  /** Null if another device created or deleted the address's user before this one had the address's lock. */
+  private async tryToAdmit(email: string, language: Language, token: string) {
+    const knownId = (await this.users.findOneBy({ email }))?.id;
+    const userId = knownId ?? randomUUID();
+    return this.rows.write({
       userId,
       address: email,
       async load(loader) {
+        await loader.by('user', 'email', [email]);
         const invitations = await loader.where('membership', `email = $1 AND status = 'invited'`, email);
         await loader.budgets(invitations.map(({ budgetId }) => budgetId));
       },
-      rule: (write) => admit(write, email, language),
+      rule: (write) => (userAt(write.world, email)?.id === knownId ? admit(write, email, language) : null),
+      finish: async (manager, admitted) => admitted && this.sessions.open(manager, userId, token),
     });
-    return { token: await this.sessions.open(userId), ...admitted };
   }
 }

@@ -4,10 +4,9 @@ import type { Id } from '@cardfold/core/rows';
 import { SESSION_LIFE_MS, SESSION_RENEWAL_MS } from '@cardfold/core/sync';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import type { Repository } from 'typeorm';
+import type { EntityManager, Repository } from 'typeorm';
 import { SessionEntity } from '../database/entities/sign-in.ts';
 import { Clock } from '../surroundings.ts';
-import { randomToken } from './secrets.ts';
 
 // A token is too long to guess, so its hash needs no key, and a new AUTH_SECRET signs nobody out.
 const keyOf = (token: string) => ({ tokenHash: createHash('sha256').update(token).digest('base64url') });
@@ -19,10 +18,8 @@ export class Sessions {
     private readonly clock: Clock,
   ) {}
 
-  async open(userId: Id): Promise<string> {
-    const token = randomToken();
-    await this.sessions.insert({ ...keyOf(token), userId, expiresAt: this.fullLife() });
-    return token;
+  async open(manager: EntityManager, userId: Id, token: string): Promise<void> {
+    await manager.insert(SessionEntity, { ...keyOf(token), userId, expiresAt: this.fullLife() });
   }
 
   async userOf(token: string): Promise<Id> {

@@ -76,7 +76,7 @@ const inBudget = (
   userId: Id,
   budgetId: Id,
   { address, accountId }: { address?: string; accountId?: Id } = {},
-): Omit<Job<unknown>, 'rule'> => ({
+): Omit<Job<unknown>, 'rule' | 'finish'> => ({
   userId,
   address,
   async load(loader) {

@@ -20,7 +20,7 @@ export interface Job<Answer> {
   load?(loader: WorldLoader): Promise<unknown>;
   rule(write: Write): Answer;
   /** More work for the same transaction. */
-  finish?(manager: EntityManager): Promise<unknown>;
+  finish?(manager: EntityManager, answer: Answer): Promise<unknown>;
 }
 
 /** The one way in which synced rows are written: lock, load, run core's rule, store, and tell the feeds. */
@@ -71,7 +71,7 @@ export class SyncedRows {
     const history = await feed.historyOf(histories);
     await rows.save(before, after);
     await feed.stamp(notices.concat(history), heads, this.clock.now());
-    await job.finish?.(manager);
+    await job.finish?.(manager, answer);
     return { answer };
   }
 
