@@ -4,6 +4,7 @@ import { anAccount } from '../../packages/core/test/builders.ts';
 import { aCard } from '../../packages/core/test/card-builders.ts';
 import { Device } from './device.ts';
 import { diceOf } from './dice.ts';
+import { PRIVATE } from './journal.ts';
 
 /** For each person, the number of tabs on each of their devices. */
 const HOUSEHOLDS = [
@@ -26,7 +27,7 @@ export function devicesOf(seed, surroundings) {
   });
 }
 
-/** Each household starts with one budget, and each of its devices puts an account into it. */
+/** Each household starts with one budget, and each of its devices shares a card that a private account pays. */
 export async function moveIn(devices) {
   const budgets = new Map();
   for (const device of devices) {
@@ -41,8 +42,9 @@ export async function moveIn(devices) {
       for (const email of household.slice(1))
         await call((backend) => backend.invite(id, { email, role: 'editor' }));
     }
-    const account = device.dice.pick([anAccount, aCard])({ id: tab.newId(), ownerId: null });
-    await device.save(tab, [put('account', account)]);
-    await call((backend) => backend.shareAccount(budgets.get(household), account.id));
+    const kept = anAccount({ id: tab.newId(), ownerId: null, name: PRIVATE });
+    const card = aCard({ id: tab.newId(), ownerId: null, payFromAccountId: kept.id });
+    for (const account of [kept, card]) await device.save(tab, [put('account', account)]);
+    await call((backend) => backend.shareAccount(budgets.get(household), card.id));
   }
 }

@@ -13,9 +13,10 @@ export function flakyBackend(device) {
   const { dice, cluster, journal } = device;
 
   async function carry(request) {
-    const deliver = () =>
-      request(httpBackend(dice.pick(cluster.servers).url)).catch((error) => {
-        if (!error.code || error.code === 'serverFault') journal.faults.push(`A request met ${error.stack}`);
+    const deliver = (server = dice.pick(cluster.servers)) =>
+      request(httpBackend(server.url)).catch((error) => {
+        if (!error.code || error.code === 'serverFault')
+          journal.faults.push(error.stack + server.output().slice(-2000));
         throw error;
       });
     if (device.network === 'good') return deliver();
