@@ -8,6 +8,7 @@ import { createURL } from 'expo-linking';
 import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { Frame } from '@/components/shell/frame';
+import { RestingTab } from '@/components/shell/resting-tab';
 import { TabBar } from '@/components/shell/tab-bar';
 import { usePalette } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
@@ -35,6 +36,7 @@ import { widgetScreens } from './widget/screens';
 
 const Tabs = createBottomTabNavigator({
   tabBar: ({ state }) => <TabBar current={state.routeNames[state.index]} />,
+  screenLayout: ({ route, children }) => <RestingTab name={route.name}>{children}</RestingTab>,
   backBehavior: 'history',
   screenOptions: { headerShown: false, freezeOnBlur: true },
   screens: {

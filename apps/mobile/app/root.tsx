@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { LockGate } from '@/components/lock/lock-gate';
 import { FaultBoundary, FaultNotice } from '@/components/shell/fault';
 import { Themed } from '@/components/shell/themed';
-import { DragRoot, QuestionHost, ToastHost } from '@/components/ui';
+import { DragRoot, LayerHost, QuestionHost, ToastHost } from '@/components/ui';
 import { AppContext, useAppSelector } from '@/hooks/use-store';
 import type { App } from '@/src/store/store';
 import { Navigator } from './navigator';
@@ -45,10 +45,12 @@ export function Root({ app, fonts, children }: { app: App; fonts: Promise<unknow
         <I18nextProvider i18n={app.i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <Themed>
-              <FaultBoundary>
-                <Screens />
-              </FaultBoundary>
-              {children}
+              <LayerHost>
+                <FaultBoundary>
+                  <Screens />
+                </FaultBoundary>
+                {children}
+              </LayerHost>
             </Themed>
           </SafeAreaProvider>
         </I18nextProvider>

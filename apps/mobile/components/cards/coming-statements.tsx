@@ -28,6 +28,7 @@ export function ComingStatements({ card, month, onChoose }: ComingStatementsProp
     value: statement.total,
   }));
   if (bars.every(({ value }) => value === 0)) return null;
+  const chosen = bars.findIndex((bar) => bar.month === month);
 
   return (
     <Section title={t('cards.coming')}>
@@ -36,10 +37,7 @@ export function ComingStatements({ card, month, onChoose }: ComingStatementsProp
           label={t('cards.coming')}
           bars={bars}
           currency={card.currency}
-          marked={Math.max(
-            0,
-            bars.findIndex((bar) => bar.month === month),
-          )}
+          marked={chosen < 0 ? 0 : chosen}
           onOpen={(bar) => onChoose(bar.month)}
         />
       </Surface>

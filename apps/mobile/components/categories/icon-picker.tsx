@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { FieldFrame, IconButton, Inline, Surface } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { FieldFrame, IconButton, Surface } from '@/components/ui';
 
 // prettier-ignore
 const ICONS = [
@@ -14,21 +15,27 @@ export function IconPicker({ value, onChange }: { value: string; onChange: (icon
   return (
     <FieldFrame label={t('categories.icon')}>
       <Surface>
-        <Inline wrap gap="xs" role="radiogroup" aria-label={t('categories.icon')}>
+        <View role="radiogroup" aria-label={t('categories.icon')} style={styles.grid}>
           {ICONS.map((icon) => (
-            <IconButton
-              key={icon}
-              role="radio"
-              aria-checked={icon === value}
-              filled={icon === value}
-              icon={icon}
-              tone="secondary"
-              label={t(`categories.icons.${icon}`)}
-              onPress={() => onChange(icon)}
-            />
+            <View key={icon} style={styles.cell}>
+              <IconButton
+                role="radio"
+                aria-checked={icon === value}
+                filled={icon === value}
+                icon={icon}
+                tone="secondary"
+                label={t(`categories.icons.${icon}`)}
+                onPress={() => onChange(icon)}
+              />
+            </View>
           ))}
-        </Inline>
+        </View>
       </Surface>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '16.66%', alignItems: 'center', paddingVertical: 2 },
+});

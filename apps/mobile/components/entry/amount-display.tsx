@@ -4,7 +4,6 @@ import {
   readable,
   suggestedReceipt,
   totalOf,
-  type EntryMode,
   type EntryProblems,
 } from '@cardfold/core/entry';
 import { editableAmount, type CurrencyCode } from '@cardfold/core/money';
@@ -12,21 +11,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCardWords } from '@/components/cards/use-card-words';
 import { FitText, Inline, Label, Tappable, useProblemText } from '@/components/ui';
-import { RADIUS, SPACE, type Tone } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { themedStyles } from '@/hooks/use-look';
 import { CardHint } from './card-hint';
 import type { EntrySeed } from './entry-seed';
 import type { EntryState } from './use-entry-input';
 
-export type AmountName = 'amount' | 'received';
+export { MODE_TONES } from './mode-switch';
 
-export const MODE_TONES: Record<EntryMode, Tone> = {
-  expense: 'expense',
-  income: 'income',
-  transfer: 'accent',
-  refund: 'income',
-};
+export type AmountName = 'amount' | 'received';
 
 interface AmountDisplayProps {
   entry: EntryState;

@@ -5,14 +5,14 @@ import { Glyph, Label, Tappable } from '@/components/ui';
 import { RADIUS, tint } from '@/constants/theme';
 import type { ShownCategory } from '@/hooks/use-categories';
 import { themedStyles } from '@/hooks/use-look';
+import type { EntryState } from './use-entry-input';
 
-interface CategoryGridProps {
+interface CategoryGridProps extends Pick<EntryState, 'change'> {
   categories: ShownCategory[];
   value: Id | null;
-  onChange: (id: Id) => void;
 }
 
-export function CategoryGrid({ categories, value, onChange }: CategoryGridProps) {
+export function CategoryGrid({ categories, value, change }: CategoryGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
@@ -25,7 +25,7 @@ export function CategoryGrid({ categories, value, onChange }: CategoryGridProps)
           role="radio"
           aria-checked={id === value}
           haptic
-          onPress={() => onChange(id)}
+          onPress={() => change({ categoryId: id })}
           style={[styles.tile, cramped && styles.half, id === value && styles.chosen]}
         >
           <Glyph icon={icon} size={22} color={color} />

@@ -1,20 +1,22 @@
 import { instalmentLabel } from '@cardfold/core/cards';
-import { ENTRY_MODES, exchangeOf, isKeypadKey, pressKey, type EntryProblems } from '@cardfold/core/entry';
+import { exchangeOf, isKeypadKey, pressKey, type EntryProblems } from '@cardfold/core/entry';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkedNotesButton } from '@/components/notes/linked-notes-button';
 import { useDeleteEntry } from '@/components/transactions/use-delete-entry';
-import { Banner, IconButton, Segments } from '@/components/ui';
+import { Banner, IconButton } from '@/components/ui';
 import { useKeys } from '@/hooks/use-keys';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOnce } from '@/hooks/use-once';
-import { AmountDisplay, MODE_TONES, type AmountName } from './amount-display';
+import { useSteady } from '@/hooks/use-steady';
+import { AmountDisplay, type AmountName } from './amount-display';
 import { CategoryGrid } from './category-grid';
 import { EntryChips } from './entry-chips';
 import { EntryFrame } from './entry-frame';
 import type { EntrySeed } from './entry-seed';
 import { Keypad } from './keypad';
+import { ModeSwitch } from './mode-switch';
 import { TransferAccounts } from './transfer-accounts';
 import { useEntryInput } from './use-entry-input';
 import { useEntrySaver } from './use-entry-saver';
@@ -37,17 +39,18 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
   const problems: EntryProblems = tried && !reading.ok ? reading.error : {};
 
   const finish = (work: () => Promise<boolean>) => once(work, leave);
-  const save = () => {
+  const save = useSteady(() => {
     if (reading.ok) return finish(() => saveEdit(reading.value));
     setTried(true);
     setWanted(reading.error.received ? 'received' : 'amount');
-  };
+  });
   // As on a calculator, the first digit replaces an amount that was already there.
-  const press = (key: string) =>
+  const press = useSteady((key: string) =>
     setEdits((edits) => ({
       ...edits,
       [active]: pressKey(edits[active] ?? (/[\d.,]/.test(key) ? '' : input[active]), key),
-    }));
+    })),
+  );
 
   useKeys(scope, {
     onKey(key) {
@@ -60,7 +63,6 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
     onPaste: (text) => change({ [active]: text.trim().replace(/^(\D*)[-−–+]/, '$1') }),
   });
 
-  const modes = ENTRY_MODES.filter((mode) => !row?.adjustment || mode === 'expense' || mode === 'income');
   return (
     <EntryFrame
       title={t(purchase ? 'plans.edit' : row ? 'entry.editTitle' : 'entry.newTitle')}
@@ -90,16 +92,7 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
           message={t('plans.actsOnAll', { label: instalmentLabel(purchase.plan, row) })}
         />
       ) : (
-        <Segments
-          label={t('transactions.type')}
-          options={modes.map((value) => ({
-            value,
-            label: t(`entry.modes.${value}`),
-            tone: MODE_TONES[value],
-          }))}
-          value={input.mode}
-          onChange={(mode) => change({ mode })}
-        />
+        <ModeSwitch mode={input.mode} adjustment={row?.adjustment} change={change} />
       )}
       <AmountDisplay
         entry={entry}
@@ -114,11 +107,7 @@ export function EntryForm({ seed }: { seed: EntrySeed }) {
       ) : row?.adjustment ? (
         <Banner tone="secondary" message={t('entry.adjustmentNote')} />
       ) : (
-        <CategoryGrid
-          categories={entry.offered}
-          value={input.categoryId}
-          onChange={(categoryId) => change({ categoryId })}
-        />
+        <CategoryGrid categories={entry.offered} value={input.categoryId} change={change} />
       )}
     </EntryFrame>
   );

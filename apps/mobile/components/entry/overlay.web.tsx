@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { CoveredContext } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Layer } from '@/components/ui';
 
-/** A modal covers the sidebar too, holds the focus and closes on Escape. */
+/** A layer covers the sidebar too, holds the focus and closes on Escape. */
 export function Overlay({
   title,
   onClose,
@@ -13,15 +13,14 @@ export function Overlay({
   onClose: () => void;
   children: ReactNode;
 }) {
-  const onTop = useIsFocused();
-  const covered = use(CoveredContext);
+  if (!useIsFocused()) return null;
   return (
-    <Modal transparent visible={onTop && !covered} aria-label={title} onRequestClose={onClose}>
+    <Layer title={title} onClose={onClose}>
       {/* Takes the first focus, which would otherwise ring Close or Delete although Enter saves. */}
       <View tabIndex={-1} style={styles.focus}>
         {children}
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

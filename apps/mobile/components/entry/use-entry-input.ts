@@ -16,7 +16,7 @@ import {
 } from '@cardfold/core/entry';
 import { findTransaction } from '@cardfold/core/ledger';
 import { editableAmount } from '@cardfold/core/money';
-import { BLANK_TRANSACTION } from '@cardfold/core/rows';
+import { BLANK_TRANSACTION, type CategoryKind, type Id } from '@cardfold/core/rows';
 import { useState } from 'react';
 import { useCategories } from '@/hooks/use-categories';
 import { useApp, useAppSelector } from '@/hooks/use-store';
@@ -24,12 +24,16 @@ import { selectAccountsById, selectBooks, selectWritableAccounts } from '@/src/s
 import { selectLocale, selectRates, selectToday } from '@/src/store/selectors/user';
 import type { EntrySeed } from './entry-seed';
 
+/** A hook of its own, so that the list stays the same one while the amount is typed. */
+function useOffered(kind: CategoryKind, chosenId: Id | null | undefined) {
+  return offeredCategories(useCategories().all, kind, chosenId);
+}
+
 /** The form's values. Whatever the user has not chosen is a guess, which follows what they do choose. */
 export function useEntryInput({ row, purchase, input: given, base, paid, instalments }: EntrySeed) {
   const { store, newId } = useApp();
   const today = useAppSelector(selectToday);
   const writable = useAppSelector(selectWritableAccounts);
-  const categories = useCategories().all;
   const context: EntryContext = {
     accounts: useAppSelector(selectAccountsById),
     rates: useAppSelector(selectRates),
@@ -56,7 +60,7 @@ export function useEntryInput({ row, purchase, input: given, base, paid, instalm
   const accountId = chosen.accountId ?? usualAccount(recent, writable, mode === 'transfer' ? 'income' : kind);
   const account = context.accounts[accountId ?? ''];
   const others = writable.filter(({ id }) => id !== accountId);
-  const offered = offeredCategories(categories, kind, opening.categoryId);
+  const offered = useOffered(kind, opening.categoryId);
   const categoryFits =
     chosen.categoryId === null ? mode === opening.mode : offered.some(({ id }) => id === chosen.categoryId);
   const card = row?.adjustment ? null : chargedCard({ mode, accountId }, context.accounts);

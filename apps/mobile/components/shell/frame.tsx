@@ -2,7 +2,7 @@ import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReminderTaps } from '@/components/reminders/use-reminder-taps';
-import { isSection } from '@/constants/destinations';
+import { SECTION_NAMES } from '@/constants/destinations';
 import { useKeys } from '@/hooks/use-keys';
 import { useIsWide } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
@@ -12,9 +12,11 @@ import { Sidebar } from './sidebar';
 /** The section that was opened last, or else the tab at the bottom of the stack. */
 function placeOf({ routes }: NavigationState): string {
   const tabs = routes[0]?.state;
+  // A screen that a link opened has no section beneath it, but its path starts with one.
   const section = routes
-    .map(({ name }) => name)
-    .filter(isSection)
+    .flatMap(({ name, path }) =>
+      SECTION_NAMES.filter((each) => each === name || path?.startsWith(`/${each.toLowerCase()}/`)),
+    )
     .at(-1);
   return section ?? tabs?.routes[tabs.index ?? 0]?.name ?? 'Home';
 }

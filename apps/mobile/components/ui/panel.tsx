@@ -1,16 +1,14 @@
-import { createContext, use, type ReactNode, type RefObject } from 'react';
+import { type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/use-look';
 import { IconButton } from './buttons';
 import { Label } from './label';
+import { Layer } from './layer';
 import { Inline } from './layout';
 import { Rise } from './rise';
-
-/** True behind the lock. A modal is drawn outside its parent, so each must hide itself. */
-export const CoveredContext = createContext(false);
 
 interface PanelProps {
   title: string;
@@ -29,14 +27,9 @@ export function Panel({ title, onClose, focusRef, pinned, children }: PanelProps
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      visible={!use(CoveredContext)}
-      aria-label={title}
-      onRequestClose={onClose}
+    <Layer
+      title={title}
+      onClose={onClose}
       onShow={() => requestAnimationFrame(() => focusRef?.current?.focus())}
     >
       <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
@@ -63,7 +56,7 @@ export function Panel({ title, onClose, focusRef, pinned, children }: PanelProps
           </ScrollView>
         </Rise>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -42,9 +42,15 @@ describe.each(Object.keys(TRANSLATIONS))('%s', (language) => {
 });
 
 test('every key is used', () => {
-  const folders = ['app', 'components', 'hooks', 'src', 'widgets', '../../packages/core/src'].map((name) =>
-    join(import.meta.dirname, '../..', name),
-  );
+  const folders = [
+    'app',
+    'components',
+    'constants',
+    'hooks',
+    'src',
+    'widgets',
+    '../../packages/core/src',
+  ].map((name) => join(import.meta.dirname, '../..', name));
   const source = folders
     .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name)))
     .filter((path) => /(?<!\.test)\.tsx?$/.test(path))

@@ -29,5 +29,3 @@ export const selectFormats = createSelector([selectLocale, selectToday], (locale
     capitalised: (text: string) => text.charAt(0).toLocaleUpperCase(locale) + text.slice(1),
   };
 });
-
-export type Formats = ReturnType<typeof selectFormats>;
