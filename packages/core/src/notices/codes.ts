@@ -1,7 +1,6 @@
-import { closesWith, mentions } from './lexicon.ts';
 import { LETTERS } from './normalise.ts';
 import type { Scan } from './scan.ts';
-import { before, blank, cut, spansOf, type Span } from './spans.ts';
+import { blank, cut, spansOf, type Span } from './spans.ts';
 
 const PHONE =
   /(?<![\d+])(?:\+\d(?:[ ()-]{0,2}\d){7,13}|\(?[0178](?:[ ().-]{0,2}\d){9,10}|\(?\d{3}\)?[ .-]\d{3}[.-]\d{4}|444 ?\d ?\d ?\d ?\d)(?!\d)/g;
@@ -19,9 +18,8 @@ const BRAND = new RegExp(
   `^(?:[aeiou]?${SYLLABLES}(?:-?\\d\\d?|[24](?:u|${SYLLABLES}))|\\d(?=.{5})${SYLLABLES}|\\D{8,}\\d\\d?|a101|p2p\\D{4,})$`,
 );
 
-const SAYABLE = new RegExp(`^[aeiou]?${SYLLABLES}$`);
-
-const VOWELLESS = /(?:^|\s)[b-df-hj-np-tv-xz]{5,}[.!]?(?:\s|$)/;
+export const SAYABLE = new RegExp(`^[aeiou]?${SYLLABLES}$`);
+export const VOWELLESS = /^[b-df-hj-np-tv-xzбгджзлпфцчшщ]{5,}$/;
 
 const SHORTEST_CODE = 4;
 
@@ -44,26 +42,4 @@ export function findSuspects({ rest }: Scan): Span[] {
     rest,
   );
   return spansOf(TOKEN, text).filter((span) => isCodeLike(cut(text, span)));
-}
-
-/** Shapes that are innocent in a report, and a code in a text that verifies: 12-04-27, QXZPLM, Birne42. */
-export function holdsDisguisedCode({ shown, skeleton, rest, sums }: Scan): boolean {
-  const shapes = /\b(?:\d\d-\d\d-\d\d|\d{4,12}|[A-Z]{3,}-?[A-Z]+|[A-Za-z][a-z]+[A-Z\d]\w*)\b/g;
-  if (sums.length === 0 && VOWELLESS.test(skeleton)) return true;
-  return spansOf(shapes, shown).some((span) => {
-    const lead = before(skeleton, span);
-    if (sums.some(({ start, end, currency }) => currency && start <= span.start && span.start < end))
-      return false;
-    if (mentions(cut(rest, span), 'bank', 'card', 'prose')) return false;
-    const written = cut(skeleton, span);
-    // In KEY FOOD, the first word is no cue.
-    const isCued =
-      closesWith(lead, 'verifying') && (/\d/.test(written) || !/[A-Z] $/.test(before(shown, span)));
-    if (isCued) return true;
-    const isGibberish =
-      /^\D{5,}$/.test(written) && !SAYABLE.test(written) && !closesWith(lead, 'at', 'to', 'from');
-    return (
-      sums.length === 0 && (isGibberish || /^\d\d-/.test(written) || /(?::| is| ist| est| -) ?$/.test(lead))
-    );
-  });
 }

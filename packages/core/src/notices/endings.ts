@@ -13,9 +13,9 @@ const MASK = `(?:[*•]{1,16}|(?<![${LETTERS}])x{1,16}|\\.{2,12})`;
 const IBAN_START = '\\b[a-z]{2}(?:\\d\\d(?:[a-z]{4})?\\d{0,12} ?|(?=\\*))';
 const FIRST_DIGITS = `(?:${IBAN_START}|\\d[\\d-]{0,11}|\\d{4} (?:\\d\\d)?(?=[*x]{2}))?`;
 const HIDDEN_GROUPS = '(?:[*•x]{2,4}[ -]){0,3}';
-const MASKED = `${FIRST_DIGITS}${HIDDEN_GROUPS}(?:[*•x.]{2,12} |${MASK}-?)\\d{1,8}(?:-\\d{2,8})?`;
+const MASKED = `${FIRST_DIGITS}${HIDDEN_GROUPS}(?:[*•x.]{2,12} |${MASK}['-]?)\\d{1,8}(?:-\\d{2,8})?`;
 const CANDIDATE = new RegExp(
-  `(?<![\\d*•])(?:${MASKED}|(?:\\d\\.?)?\\d{4})(?!\\d|[.,]\\d\\d?(?![\\d./:]))`,
+  `(?<![\\d*•])(?:${MASKED}|(?:\\d\\.?)?\\d{4})(?![a-z]?\\d|[.,]\\d\\d?(?![\\d./:]))`,
   'g',
 );
 const PRODUCT_NAME = new RegExp(`[${LETTERS}]{5}$`);
@@ -40,10 +40,11 @@ function holderNamed(lead: string, tail: string, masked: boolean): Ending['of'] 
 
 function holderByShape(lead: string, written: string): Ending['of'] | null {
   // One x may be a letter of a code.
-  if (/^[^x*•.]*x[^x*•.]*$/.test(written)) return null;
+  if (/^[^x*•.]*x[^x*•.]*$/.test(written) && !(/^x\W/.test(written) && closesWith(lead, 'number')))
+    return null;
   // One star may be a shop's ("SHOP*4821") or a bullet before a code.
   if (/^\D\d/.test(written) && (DESCRIPTOR.test(lead) || /^\D\d{6}$/.test(written))) return null;
-  return /^(?:cb|mc|[\d ]{0,8})[-*•x. ]+\d{4}$/.test(written) ? 'card' : 'account';
+  return /^(?:cb|mc|[\d ]{0,8})[-*•x.' ]+\d{4}$/.test(written) ? 'card' : 'account';
 }
 
 /** In "ending 4821 7731" either number could be a code. */

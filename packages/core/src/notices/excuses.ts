@@ -23,10 +23,27 @@ function isReference({ rest }: Scan, suspect: Span): boolean {
   return (
     token.split(/\s/).every((part) => digitsIn(part) > LONGEST_CODE) ||
     (/^\D{3}/.test(token) && opensWith(token, 'reference')) ||
-    labels(before(rest, suspect), 'reference', 'account', 'phone') ||
+    labels(before(rest, suspect), 'reference', 'account', 'phone', 'reward') ||
     IN_WEB_ADDRESS.test(before(rest, suspect)) ||
-    opensWith(after(rest, suspect), 'endingAfter')
+    /^@[a-z]/.test(after(rest, suspect)) ||
+    opensWith(after(rest, suspect), 'endingAfter', 'reward')
   );
+}
+
+/** "Payment no. 6204418", or any "no." once the payment is plainly over. */
+function isNumbered({ rest }: Scan, suspect: Span, settled: Settled): boolean {
+  const lead = before(rest, suspect);
+  if (!/# ?$/.test(lead) && !closesWith(lead, 'number', 'approval')) return false;
+  const isOver = settled === 'byBalance' || (settled === 'byTimestamp' && mentions(rest, 'done'));
+  return isOver || (labels(lead, 'payment') && !mentions(lead, 'approval'));
+}
+
+/** A card's digits in a form that gives no ending: "card 52-4471", or bare before the time. */
+function isCardNumber({ rest, endings, moments }: Scan, suspect: Span, settled: Settled): boolean {
+  const token = cut(rest, suspect);
+  if (endings.length > 0) return endings.some(({ lastDigits }) => lastDigits === token);
+  if (suspect.start === 0) return /^\d{4}$/.test(token) && moments[0]?.start === suspect.end + 1;
+  return settled !== 'unknown' && labels(before(rest, suspect).replace(/\/$/, ''), 'card');
 }
 
 function isInName(party: Party | undefined, suspect: Span): boolean {
@@ -60,7 +77,8 @@ function isStray({ shown, rest }: Scan, suspect: Span, settled: Settled): boolea
   const isPresented = /(?:[a-zß-ÿа-я] |[:=] ?)$/.test(before(shown, suspect)) || /^ ?[-:]/.test(tail);
   if (settled === 'byTimestamp' && isPresented) return false;
   const token = cut(rest, suspect);
-  if (USUAL_CODE.test(token)) return suspect.start > 0 && /^ [A-Z]{2}/.test(tail);
+  const isAside = settled === 'byBalance' && tail.startsWith(')') && !isLast(shown, suspect);
+  if (USUAL_CODE.test(token)) return suspect.start > 1 && (isAside || /^ [A-Z]{2}/.test(tail));
   return !isLast(shown, suspect) || (settled === 'byBalance' && !/\s$/.test(before(shown, suspect)));
 }
 
@@ -72,6 +90,8 @@ function isLikelierCode({ shown, rest }: Scan, suspect: Span, settled: Settled):
   return !isOver && mentions(rest, 'request', 'notNow');
 }
 
+const EXCUSES = [isReference, isNumbered, isCardNumber, isStray];
+
 /** In a plain report of a payment, a number may be a shop's or an order's. Anywhere else it is a code. */
 export function areAllExcused(text: Scan, suspects: Span[], settled: Settled): boolean {
   const { rest } = text;
@@ -80,7 +100,7 @@ export function areAllExcused(text: Scan, suspects: Span[], settled: Settled): b
   return suspects.every((suspect) => {
     const isHotline =
       suspect.start > footer && mentions(before(rest, suspect) + after(rest, suspect), 'phone');
-    if (isHotline || isReference(text, suspect) || isStray(text, suspect, settled)) return true;
+    if (isHotline || EXCUSES.some((excuses) => excuses(text, suspect, settled))) return true;
     return (
       !isLikelierCode(text, suspect, settled) && (isInName(party, suspect) || isInDescriptor(text, suspect))
     );

@@ -1,12 +1,13 @@
-import { findSuspects, holdsDisguisedCode } from './codes.ts';
+import { findSuspects } from './codes.ts';
+import { holdsDisguisedCode, spellsOutCode } from './disguises.ts';
 import { areAllExcused, type Settled } from './excuses.ts';
 import { find, mentions } from './lexicon.ts';
 import { hasTimestamp } from './moments.ts';
 import { tidy } from './normalise.ts';
 import { scan, type Scan } from './scan.ts';
-import { blank, spansOf } from './spans.ts';
+import { after, before, blank, spansOf, type Span } from './spans.ts';
 import { footerOf, statesBalance } from './total.ts';
-import { CASE_ENDING } from './words.ts';
+import { CASE_ENDING, hasCapital } from './words.ts';
 
 export interface Notice {
   title: string;
@@ -44,26 +45,45 @@ function howSettled(fields: Scan[]): Settled {
   return fields.some(({ shown }) => hasTimestamp(shown)) ? 'byTimestamp' : 'unknown';
 }
 
+/** In "Ece Tan", the German word for a code is a surname. */
+function withoutSurnames({ skeleton, rest, words, sums }: Scan): string {
+  const surnames = words.filter((word, at) => {
+    const first = words[at - 1];
+    return word.shown === 'Tan' && first?.end === word.start - 1 && !first.known && hasCapital(first.shown);
+  });
+  const closed = surnames.filter((word) => !/^:? ?[a-z\d]/.test(after(rest, word)));
+  return sums.length > 0 ? blank(skeleton, closed) : skeleton;
+}
+
 function namesSecret(fields: Scan[]): boolean {
-  const whole = fields.map(({ skeleton }) => withoutLookAlikes(skeleton)).join('\n');
+  const whole = fields.map((field) => withoutLookAlikes(withoutSurnames(field))).join('\n');
   return (
     mentions(whole, 'secret', 'secrecy') || fields.some((field) => mentions(withoutFooter(field), 'entering'))
   );
 }
 
+function sentenceAround({ skeleton }: Scan, span: Span): string {
+  const [lead, tail] = [before(skeleton, span).split('. '), after(skeleton, span).split('. ')];
+  return `${lead.at(-1)} ${tail[0]}`;
+}
+
 function holdsCode(fields: Scan[]): boolean {
   const isVerification = fields.some((field) => verifies(withoutFooter(field)));
-  if (isVerification && fields.some(holdsDisguisedCode)) return true;
+  if (fields.some(spellsOutCode) || (isVerification && fields.some(holdsDisguisedCode))) return true;
 
-  const isReport = !isVerification && fields.some(({ sums }) => sums.length > 0);
+  const hasSum = fields.some(({ sums }) => sums.length > 0);
   const settled = howSettled(fields);
   return fields.some((field) => {
     const suspects = findSuspects(field);
     const last = suspects.at(-1);
     if (!last) return false;
     const footer = footerOf(field);
-    if (!isReport || (last.end > footer && verifies(field.skeleton.slice(footer)))) return true;
-    return !areAllExcused(field, suspects, settled);
+    // Once the new balance is given, "use our app" says nothing about a number in another sentence.
+    const isAskedFor =
+      settled === 'byBalance'
+        ? suspects.some((suspect) => verifies(sentenceAround(field, suspect)))
+        : isVerification || (last.end > footer && verifies(field.skeleton.slice(footer)));
+    return !hasSum || isAskedFor || !areAllExcused(field, suspects, settled);
   });
 }
 

@@ -16,9 +16,11 @@ function isRefusedOrAsked({ wording, opening, hasBalance }: Report): boolean {
   );
 }
 
-function isAdvert({ opening, hasBalance, isLedgerLine }: Report): boolean {
+function isAdvert(report: Report): boolean {
+  const { opening, hasBalance, hasExtra, isLedgerLine } = report;
   const isDone = mentions(opening, 'done');
-  if (hasBalance || (isLedgerLine && isDone)) return false;
+  const earnsReward = hasExtra && isNamed(report) && mentions(opening, 'spent');
+  if (hasBalance || earnsReward || (isLedgerLine && isDone)) return false;
   const quotesRate = opening.includes('%') && !isLedgerLine && !isDone;
   return quotesRate || mentions(opening, 'advert');
 }

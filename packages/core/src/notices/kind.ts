@@ -32,10 +32,13 @@ function impliedKind({ total, party, wording, strangeWords, isLedgerLine }: Repo
 
 /** Which way the money went, if anything tells. */
 export function kindOf(report: Report): PaymentKind | null {
-  const { opening, wording, total } = report;
+  const { opening, wording, total, hasExtra } = report;
+  // The cashback on a purchase does not make it income.
+  const stated = (words: string) =>
+    statedKind(blank(words, hasExtra ? find(words, 'reward') : []), total.sign);
   return (
-    statedKind(opening, total.sign) ??
-    statedKind(wording, total.sign) ??
+    stated(opening) ??
+    stated(wording) ??
     impliedKind(report) ??
     (mentions(wording, 'movement') ? 'expense' : null)
   );

@@ -1,4 +1,4 @@
-import { digitsIn, isCodeLike } from './codes.ts';
+import { digitsIn, isCodeLike, VOWELLESS } from './codes.ts';
 import { skeletonOf } from './normalise.ts';
 import type { Party } from './party.ts';
 import { cut } from './spans.ts';
@@ -10,14 +10,19 @@ const LOOSE_ENDS = /^[\s&+*/#_|-]+|[\s&+*/#_|-]+$/g;
 /** The second wall: a code that passed for a shop's number goes no further. 7-Eleven and O2 stay whole. */
 export function merchantOf(party: Party): string | null {
   const { shown } = party.text;
-  const written = cut(shown, party).replace(/["«»]/g, '');
+  const written = cut(shown, party);
   const name = /[ .]\D$/.test(written) && shown[party.end] === '.' ? `${written}.` : written;
   const hasTooMany = digitsIn(name) > MOST_DIGITS;
   const goes = (word: string) =>
-    hasTooMany ? digitsIn(word) > 0 : skeletonOf(word).split('.').some(isCodeLike);
+    VOWELLESS.test(skeletonOf(word)) ||
+    (hasTooMany
+      ? digitsIn(word) > 0
+      : skeletonOf(word)
+          .split(/[."«»]/)
+          .some(isCodeLike));
   // What follows a shop's number is its town, so the name ends there.
   const parts = name
-    .replace(/[A-Z][a-z]{3,}(?=-\d)|[^\s*_/]+/g, (word) => (goes(word) ? '\n' : word))
+    .replace(/[A-Z][A-Za-z]{3,}(?=-\d)|[^\s*_/]+/g, (word) => (goes(word) ? '\n' : word))
     .split('\n')
     .map((part) => part.slice(0, LONGEST_NAME).replace(LOOSE_ENDS, ''));
   return parts.find((part) => part.length > 1) ?? null;

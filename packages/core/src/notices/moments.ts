@@ -7,8 +7,12 @@ const YEAR = '(?:20[0-4]\\d|[1-3]\\d)';
 const dateWith = (mark: string): string =>
   `(?:${DAY}${mark}${MONTH}|${MONTH}${mark}${DAY})${mark}${YEAR}|${YEAR}${mark}${MONTH}${mark}${DAY}`;
 const TIME = '(?:[01]?\\d|2[0-3])[:h][0-5]\\d(?::[0-5]\\d)?(?: ?[ap]m\\b)?|[01]?\\d\\.[0-5]\\d ?[ap]m\\b';
+// Only the time after it tells 20270205 from a code.
+const RUN_TOGETHER = '20[1-4]\\d(?:0[1-9]|1[0-2])[0-3]\\d(?= \\d\\d:)';
+// Likewise, only the date after it tells 09-41 from one.
+const HYPHENED_TIME = '[0-2]\\d-[0-5]\\d(?= \\d\\d\\.\\d\\d\\.\\d)';
 const NUMERIC = new RegExp(
-  `(?<!\\d|\\d[.-](?!\\d\\d:))(?:${['\\.', '/', '-'].map(dateWith).join('|')}|${TIME}|${DAY}/${DAY}|${MONTH}[/.]20[0-4]\\d)(?!\\d)`,
+  `(?<!\\d|\\d[.-](?!\\d\\d:))(?:${['\\.', '/', '-'].map(dateWith).join('|')}|${RUN_TOGETHER}|${HYPHENED_TIME}|${TIME}|${DAY}/${DAY}|${MONTH}[/.]20[0-4]\\d)(?!\\d)`,
   'g',
 );
 

@@ -1,6 +1,6 @@
-import { closesWith, mentions } from './lexicon.ts';
+import { closesWith, find, mentions } from './lexicon.ts';
 import type { Scan } from './scan.ts';
-import { after, before, BLANK, cut, type Span } from './spans.ts';
+import { after, before, blank, BLANK, cut, type Span } from './spans.ts';
 import { hasCapital, type Word } from './words.ts';
 
 const INSIDE_NAME = /^(?: ?[&+*/#] ?| |'s? | ["«]| - )$/;
@@ -75,5 +75,21 @@ function nameIn(text: Scan, run: Word[]): Span[] {
   return [{ start: article?.start ?? start, end: keepsEnd ? whole.end : end }];
 }
 
+/** A name that opens a quotation runs to its end: Кафе "Хлеб и соль". */
+function withQuotation({ shown }: Scan, name: Span): Span {
+  if (!/ ["«][^"»]*$/.test(cut(shown, name))) return name;
+  const [rest = ''] = /^[^"«»\n;,]{0,30}(?<! )["»]/.exec(after(shown, name)) ?? [];
+  return { start: name.start, end: name.end + rest.length };
+}
+
+function isPlace({ rest }: Scan, name: Span): boolean {
+  const written = cut(rest, name);
+  return !/[a-zа-я\d]{2}/.test(blank(written, find(written, 'place'))) && mentions(written, 'place');
+}
+
 /** Everything in a text that could be somebody's name. */
-export const findNames = (text: Scan): Span[] => runsOf(text).flatMap((run) => nameIn(text, run));
+export const findNames = (text: Scan): Span[] =>
+  runsOf(text)
+    .flatMap((run) => nameIn(text, run))
+    .filter((name) => !isPlace(text, name))
+    .map((name) => withQuotation(text, name));

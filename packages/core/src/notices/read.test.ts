@@ -67,6 +67,19 @@ describe('the filter', () => {
   ])('drops a code that poses as something else: %s', (text) => {
     expect(read(text)).toEqual({ result: 'secret' });
   });
+
+  it.each([
+    'Card 52-4471 purchase 4.20 EUR MARKET Balance 90.00 EUR',
+    '4471 09:41 Purchase 4.20 EUR at Market',
+    '20270205 09:41 Purchase 4.20 EUR at Market',
+    'Payment no. 6204418 of 4.20 EUR to Market completed',
+    'Paid 4.20 EUR at Market. Auth 552901. Balance 90.00 EUR',
+    'Paid 4.20 EUR at Market and earned 1200 points',
+    'Paid 4.20 EUR at MARKET 57442. Balance 90.00 EUR. Use our app to track spending.',
+    'Purchase 4.20 EUR MARKET MINSK BY 05.02.2027 09:41, card *4471',
+  ])('keeps a purchase whose other numbers are explained: %s', (text) => {
+    expect(read(text)).toMatchObject({ payment: { kind: 'expense', amount: '4.20' } });
+  });
 });
 
 describe('the parser', () => {
@@ -77,6 +90,9 @@ describe('the parser', () => {
     ['Fuel Stop 20418 Leeds', 'Fuel Stop'],
     ['AMZN*2K4LM81', 'AMZN'],
     ['Market K7Q-4ZP', 'Market'],
+    ['Market KTRMZP', 'Market'],
+    ['MARKET-0231', 'MARKET'],
+    ['Cafe "Bread and salt"', 'Cafe "Bread and salt"'],
     ['Card Factory', 'Card Factory'],
     ['Tomorrow Cafe', 'Tomorrow Cafe'],
   ])('names %s as %s', (written, merchant) => {

@@ -19,6 +19,8 @@ export interface Report {
   /** How many of the opening's ordinary words are no part of how banks report payments. */
   strangeWords: number;
   hasBalance: boolean;
+  /** A fee or a reward comes on top of the total. */
+  hasExtra: boolean;
   /** It shows a card or account, a balance, a sign or a timestamp, as a statement's line does. */
   isLedgerLine: boolean;
 }
@@ -31,7 +33,8 @@ const QUOTED_MEMO = /["«„“][^"«»„“”]{1,80}["»“”]/g;
 function isPlainlyName(party: Party, isTerse: boolean): boolean {
   const { shown, rest } = party.text;
   if (mentions(cut(rest, party), 'declined')) return false;
-  if (party.introduced !== 'not') return true;
+  const isInOtherScript = /[а-я]{4}/.test(shown) && !/[а-я]/i.test(cut(shown, party));
+  if (party.introduced !== 'not' || isInOtherScript) return true;
   const standsOut = cut(shown, party).split(' ').every(hasCapital) && shown !== shown.toUpperCase();
   const isInSentence = /^ [a-zа-я]/.test(after(shown, party));
   return (
@@ -65,7 +68,9 @@ export function reportOf({ title, body }: ClearedNotice): Report | null {
   const unnamed = (text: Scan) =>
     blank(text.rest, party?.text === text && isPlainlyName(party, isTerse) ? [party] : []);
   const heading = unnamed(title);
-  const prose = blank(unnamed(body), body.moments, DATE)
+  // In "MINSK BY 05.02.27 09:41", the date is no deadline.
+  const deadlines = hasEnding && hasTimestamp(body.shown) ? [] : body.moments;
+  const prose = blank(unnamed(body), deadlines, DATE)
     .slice(0, footerOf(body))
     .replace(QUOTED_MEMO, (memo) => (mentions(memo, 'declined') ? memo : ' '.repeat(memo.length)));
 
@@ -81,6 +86,7 @@ export function reportOf({ title, body }: ClearedNotice): Report | null {
     opening: `${heading}\n${sentence}`,
     strangeWords: (titleIsName ? 0 : strangeWordsIn(title, heading)) + strangeWordsIn(body, sentence, party),
     hasBalance,
+    hasExtra: body.sums.some((sum) => sum.role === 'extra' && sum !== found.sum),
     isLedgerLine: hasEnding || hasBalance || found.sum.sign !== null || hasTimestamp(body.shown),
   };
 }

@@ -28,11 +28,16 @@ function isNearest(lead: string, topic: Topic, rivals: Topic[]): boolean {
   return at > 0 && at >= lastMention(sentence, 'notBalance', ...rivals);
 }
 
-function isBalance({ lead, tail, isAlone, isLast }: Setting): boolean {
-  if (closesWith(blank(lead, find(lead, 'notBalance')), 'balance')) return true;
-  // In "12 € available 80 €" the word labels the next sum, not this one.
+// In "12 € available 80 €" the word labels the next sum, not this one.
+function isFollowedBy({ tail, isLast }: Setting, topic: Topic): boolean {
   const labelsNext = !isLast && !/[,;()\n]|\. \S/.test(tail.trim()) && !mentions(tail, 'notBalance');
-  if (opensWith(tail, 'balanceAfter') && !labelsNext) return true;
+  return opensWith(tail, topic) && !labelsNext;
+}
+
+function isBalance(setting: Setting): boolean {
+  const { lead, isAlone } = setting;
+  if (closesWith(blank(lead, find(lead, 'notBalance')), 'balance')) return true;
+  if (isFollowedBy(setting, 'balanceAfter')) return true;
   // Only a verb makes a payment of a text's one sum: "your limit for payments is 500" is none.
   return isNearest(
     lead,
@@ -50,9 +55,10 @@ export function withRoles(shown: string, rest: string, sums: Sum[]): (Sum & { ro
     const isShare =
       next && opensWith(tail, 'outOf') && /^[a-zа-я ]{1,22}$/.test(after(shown, sum, next.start));
     if (isBound || isShare || opensWith(tail, 'termAfter')) return 'term';
-    if (sum.sign !== '+' && isBalance({ lead, tail, isAlone: sums.length === 1, isLast: !next }))
-      return 'balance';
-    return isNearest(lead, 'extra', ['payment', 'amount']) ? 'extra' : 'moved';
+    const setting = { lead, tail, isAlone: sums.length === 1, isLast: !next };
+    if (sum.sign !== '+' && isBalance(setting)) return 'balance';
+    const isExtra = isNearest(lead, 'extra', ['payment', 'amount']) || isFollowedBy(setting, 'reward');
+    return isExtra ? 'extra' : 'moved';
   };
   return sums.map((sum, at) => ({ ...sum, role: roleOf(sum, sums[at - 1], sums[at + 1]) }));
 }

@@ -1,4 +1,5 @@
 import { findEndings, type Ending } from './endings.ts';
+import { mentions } from './lexicon.ts';
 import { findMoments, findShortDates, isShortDate } from './moments.ts';
 import { skeletonOf } from './normalise.ts';
 import { withRoles, type Role } from './roles.ts';
@@ -18,8 +19,17 @@ export interface Scan {
   sums: (Sum & { role: Role })[];
 }
 
+// Where a line break was lost: "12 eurBalance:".
+const GLUED_LABEL = /([A-Za-zА-я]{3,12})([A-ZА-Я][a-zа-я]{3,12}:)/g;
+
+function unglued(whole: string, word: string, label: string): string {
+  const isLabel = mentions(skeletonOf(label), 'card', 'amount', 'balance', 'prose');
+  return isLabel && !mentions(skeletonOf(whole), 'secret', 'verifying') ? `${word} ${label}` : whole;
+}
+
 /** Takes a tidied text. */
-export function scan(shown: string): Scan {
+export function scan(tidied: string): Scan {
+  const shown = tidied.replace(GLUED_LABEL, unglued);
   const skeleton = skeletonOf(shown);
   const moments = findMoments(skeleton);
   const undated = blank(skeleton, moments);

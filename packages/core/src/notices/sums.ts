@@ -15,7 +15,7 @@ const FIGURE =
   /(?<!\d)(?:[1-9]\d{0,2}(?:([ .,'])\d{3}(?:\1\d{3}){0,3}|(?:,\d\d){1,3},\d{3})(?:[.,]\d{1,3})?(?!\d)|\d+(?:[.,]\d{1,3}(?!\d))?)/g;
 const UNIT = `(?:(?<![${LETTERS}])(?:us|[acrs]|au|ca|hk|mx|nz))?\\$|[£¥֏฿₠-⃀]|(?<![${LETTERS}])[${LETTERS}]{1,8}(?![${LETTERS}])`;
 const UNIT_BEFORE = new RegExp(`(${UNIT})([.:]? ?[-+]? ?)$`);
-const UNIT_AFTER = new RegExp(`^((?:[.,]--?|[./])? ?\\(?)(${UNIT})`);
+const UNIT_AFTER = new RegExp(`^((?:[.,]--?|[./]|,(?= [a-z]{3}[,.](?! ?\\d)))? ?\\(?)(${UNIT})`);
 const BRAND = new RegExp(`(?<![${LETTERS}])[${LETTERS}]{1,24}\\d{1,3}(?![.,]?\\d)`, 'g');
 const DECIMALS = /[.,]\d\d?$/;
 
@@ -59,7 +59,9 @@ function withUnitAfter(shown: string, place: Place): Unsigned | null {
   const rest = tail.slice(found.length);
   const currency = currencyOf(shown.slice(place.end + gap.length, end), hasDecimals);
   const isElided = /^[a-z]'/.test(unit + rest);
-  if (!currency || isElided || (gap.endsWith('(') && !rest.startsWith(')'))) return null;
+  // "Sum" is Uzbek money, and also the label of the figure after it.
+  const isLabel = /^\W{0,3}(?:[a-z]{3} ?)?\d/.test(rest) && mentions(unit, 'amount');
+  if (!currency || isElided || isLabel || (gap.endsWith('(') && !rest.startsWith(')'))) return null;
   if (hasDecimals) return { start, end, figure, currency };
 
   // French prices put the symbol where the comma would be: 12€50.
@@ -71,7 +73,9 @@ function withUnitAfter(shown: string, place: Place): Unsigned | null {
     /^\.? ?[-+]?\d+(?![\da-z])/.test(rest) &&
     (gap !== '' || rest[0] !== ' ') &&
     !(rest.startsWith('. ') && unit.length !== 2);
-  return unitIsShared || FIGURE_BEFORE.test(lead) ? null : { start, end, figure, currency };
+  return unitIsShared || /^\d/.test(rest) || FIGURE_BEFORE.test(lead)
+    ? null
+    : { start, end, figure, currency };
 }
 
 function withUnitBefore(shown: string, place: Place, from: number): Unsigned | null {
@@ -79,21 +83,34 @@ function withUnitBefore(shown: string, place: Place, from: number): Unsigned | n
   const [found, unit = '', gap] = UNIT_BEFORE.exec(lead) ?? [];
   if (!found) return null;
   const start = place.start - found.length;
+  if (start >= from && shown.slice(start, place.start) === 'R' && /[.,]/.test(figure))
+    return { start, end, figure, currency: 'ZAR' };
   // A lone letter or a long word is a currency only after a figure: R8 and P1234 are something else.
-  if (start < from || /^(?:[a-z]|.{5,})$/.test(unit)) return null;
+  if (start < from || /^(?:[a-z]|.{5,})$/.test(unit) || mentions(unit, 'amount')) return null;
   const unitIsShared = gap !== '' && FIGURE_BEFORE.test(lead.slice(0, -found.length));
   if (!hasDecimals && (unitIsShared || FIGURE_AFTER.test(tail))) return null;
   const currency = currencyOf(shown.slice(start, start + unit.length), hasDecimals);
   return currency ? { start, end, figure, currency } : null;
 }
 
-function withoutUnit({ start, end, figure, hasDecimals, lead, tail }: Place): Unsigned | null {
+function withoutUnit(
+  { start, end, figure, hasDecimals, lead, tail }: Place,
+  isFirst: boolean,
+): Unsigned | null {
   if (/\d[.,-]$/.test(lead) || /^(?:[.,-]\d| ?%)/.test(tail)) return null;
   const isLabelled =
-    closesWith(lead, 'amount', 'balance') || (closesWith(lead, 'expense') && mentions(tail, 'balance'));
+    closesWith(lead, 'amount', 'balance') ||
+    (isFirst && closesWith(lead, 'expense') && mentions(tail, 'balance'));
   return hasDecimals || (isLabelled && !FIGURE_AFTER.test(tail))
     ? { start, end, figure, currency: null }
     : null;
+}
+
+/** "$20 CAD" and "20 $ CA" say whose dollars they are. */
+function withWhoseDollars(shown: string, sum: Unsigned): Unsigned {
+  const [found, country] = /^ ?(US|CA|AU|NZ|SG|HK)D?\b/.exec(after(shown, sum)) ?? [];
+  if (!found || !cut(shown, sum).includes('$')) return sum;
+  return { ...sum, end: sum.end + found.length, currency: `${country}D` };
 }
 
 function signed(skeleton: string, sum: Unsigned): Sum {
@@ -118,8 +135,8 @@ export function findSums(shown: string, skeleton: string): Sum[] {
     const sum =
       withUnitBefore(shown, place, sums.at(-1)?.end ?? 0) ??
       withUnitAfter(shown, place) ??
-      withoutUnit(place);
-    if (sum) sums.push(signed(skeleton, sum));
+      withoutUnit(place, sums.length === 0);
+    if (sum) sums.push(signed(skeleton, withWhoseDollars(shown, sum)));
   }
   // With no other sum to vouch for it, a whole number without a currency may be a code.
   return sums.filter(({ currency, figure }) => sums.length > 1 || currency || DECIMALS.test(figure));

@@ -67,9 +67,15 @@ export function weightOf(
   const hasVerb =
     goesOnInSmallLetters && opensWith(tail.replace(/^\./, ''), 'toReader', 'done', 'prose', 'account');
   const isSubject = hasVerb && (isLone ? name.start === 0 : SENTENCE_START.test(lead));
-  const namesCard = name.introduced === 'not' && !written.includes(' ') && opensWith(tail, 'card');
+  const mayBeOwn =
+    name.introduced === 'not' ||
+    (goesOnInSmallLetters && closesWith(lead, 'from') && !mentions(rest, 'refund', 'income'));
+  const namesCard = mayBeOwn && !written.includes(' ') && opensWith(tail, 'card');
   const namesWalletCard = after(shown, name).startsWith(' ••');
   const isSignOff = balance !== undefined && name.start > balance.end;
+  // A bank signs at either end of its text. In the middle, PAY.EXAMPLE.COM is a shop.
+  const isDescriptor = isInCapitals(written) && name.introduced === 'not' && name.start > 0 && !isSignOff;
+  const isCardholder = /^[A-Z]+ [A-Z]+$/.test(written) && text.endings[0]?.end === name.start - 1;
 
   return sumOfSigns([
     [name.introduced === 'surely', 10],
@@ -83,14 +89,17 @@ export function weightOf(
     [AFTER_FIGURE.test(lead), 1],
     [total !== undefined && name.start >= total.end, 1],
     [total !== undefined && Math.max(name.start - total.end, total.start - name.end) <= 3, 1],
+    [total !== undefined && balance !== undefined && name.start >= total.end && !isSignOff, 0.5],
     [!hasCapital(written), -1],
-    [/^\D\D?$/.test(written), -2],
+    [/^\D\D?$/.test(written), BEFORE_FIGURE.test(tail) ? -4 : -2],
     [/ ["«„“] ?$/.test(lead) && closesWith(lead.replace(/["«„“] ?$/, ''), 'memo'), -5],
     // "With Sapphire ••4417"
     [namesWalletCard && !isBesidePayment && !isInCapitals(written), -6],
     [isSignOff, -4],
     [namesCard && !AFTER_FIGURE.test(lead), -5],
-    [mentions(cut(rest, name), 'bank'), -5],
+    [mentions(cut(rest, name), 'bank'), isDescriptor ? -2 : -5],
+    [isCardholder, -1.5],
+    [name.introduced === 'perhaps' && /^ [BБ]/.test(after(shown, name)) && opensWith(tail, 'bank'), -3],
     ...(isLone ? doubtsAboutLoneWord(text, name, total) : []),
   ]);
 }

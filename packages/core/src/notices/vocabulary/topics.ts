@@ -16,6 +16,10 @@ export interface Vocabulary {
   entering: string;
   /** What codes are for and how long they last. */
   verifying: string;
+  /** What a text that verifies calls a code made of letters. */
+  word: string;
+  /** The ten digits, spelt out. */
+  digit: string;
 
   /** Before a card's digits. */
   card: string;
@@ -29,6 +33,8 @@ export interface Vocabulary {
   endingAfter?: string;
   /** Before the number of an order, invoice or terminal. */
   reference: string;
+  /** Before the number with which a card network approved a payment. */
+  approval: string;
   /** Before a telephone number. */
   phone: string;
   month: string;
@@ -43,6 +49,8 @@ export interface Vocabulary {
   balanceAfter: string;
   /** Before a sum that is the payment only when there is no other. */
   extra: string;
+  /** Before or after what a purchase earned. */
+  reward: string;
   /** Before one instalment's sum, or an offer's bound. */
   term: string;
   /** After either. */
@@ -107,6 +115,8 @@ export interface Vocabulary {
   notParty: string;
   /** Before a quoted note on what the money was for. */
   memo?: string;
+  /** Large towns and countries, which card networks print beside a shop's name. */
+  place: string;
   /** Small words inside names. */
   joiner: string;
   /** Marks a title as the sender's own name. */
