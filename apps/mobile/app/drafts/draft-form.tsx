@@ -11,7 +11,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAccountChoices } from '@/components/accounts/use-account-choices';
-import { MODE_TONES } from '@/components/entry/amount-display';
+import { MODE_TONES } from '@/components/entry/mode-switch';
 import { FormCurrency } from '@/components/settings/currency-chooser';
 import { ActionButton, FormChoice, FormText, GonePage, Page, Segments, Tile } from '@/components/ui';
 import { useCategories } from '@/hooks/use-categories';

@@ -18,8 +18,6 @@ import { CardHint } from './card-hint';
 import type { EntrySeed } from './entry-seed';
 import type { EntryState } from './use-entry-input';
 
-export { MODE_TONES } from './mode-switch';
-
 export type AmountName = 'amount' | 'received';
 
 interface AmountDisplayProps {
