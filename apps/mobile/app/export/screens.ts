@@ -1,3 +1,5 @@
+import { ExportPage } from './export';
+
 export const exportScreens = {
-  Export: { screen: () => null, linking: 'export' },
+  Export: { screen: ExportPage, linking: 'export' },
 };

@@ -1,4 +1,5 @@
 import { decimalOf, type CurrencyCode, type Minor } from '@cardfold/core/money';
+import { ticksFor } from '@cardfold/core/reports';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,7 +7,6 @@ import { Glyph, Inline, Label, Money, Tappable } from '@/components/ui';
 import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { usePalette } from '@/hooks/use-look';
-import { ticksFor } from './axis';
 import { BarColumns, PLOT_HEIGHT } from './bar-columns';
 import { BarLabels } from './bar-labels';
 
@@ -30,7 +30,7 @@ interface BarChartProps<Each extends Bar> {
   onOpen?: (bar: Each) => void;
 }
 
-const TICK_HEIGHT = 32;
+const TICK_HEIGHT = 24;
 const SLIDE_FROM = 8;
 
 /** Amounts over time. Hovering, focusing or sliding a finger reads a bar out, and pressing opens it. */

@@ -1,9 +1,18 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
-import { labelStride } from './axis';
 
 const LINE_HEIGHT = 16;
+
+/** A wide letter of the small type, and the least room between two labels. */
+const LETTER_WIDTH = 8;
+const LABEL_GAP = 10;
+
+/** Only every so many columns get a label, so that no two touch. */
+function labelStride(labels: readonly string[], width: number, fontScale: number): number {
+  const widest = Math.max(0, ...labels.map(({ length }) => length)) * LETTER_WIDTH * fontScale;
+  return Math.ceil(((widest + LABEL_GAP) * labels.length) / width);
+}
 
 /** As many labels as fit under the bars, counted from the marked one so that it always has its own. */
 export function BarLabels({ labels, marked, width }: { labels: string[]; marked: number; width: number }) {

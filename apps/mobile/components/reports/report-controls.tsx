@@ -91,7 +91,7 @@ export function ReportControls({ query, onChange }: ControlProps) {
     />
   );
   return (
-    <Stack gap="sm">
+    <Stack>
       <ScopePills query={query} onChange={onChange} />
       <Stack gap="sm" style={wide && styles.row}>
         <View style={wide && styles.part}>{units}</View>

@@ -1,16 +1,14 @@
 import type { ReportPeriod } from '@cardfold/core/reports';
-import { useRangeName } from '@/components/transactions/range-panel';
 import { useFormats } from '@/hooks/use-formats';
 
 export function usePeriodName() {
   const { day, capitalised } = useFormats();
-  const rangeName = useRangeName();
   return (period: ReportPeriod): string => {
     switch (period.unit) {
       case 'day':
         return capitalised(`${day(period.from, 'weekday')}, ${day(period.from)}`);
       case 'week':
-        return rangeName(period);
+        return `${day(period.from, 'dayMonth')} – ${day(period.to)}`;
       case 'month':
         return capitalised(day(period.from, 'monthYear'));
       case 'year':

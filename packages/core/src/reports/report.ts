@@ -1,9 +1,18 @@
-import { accountsInOrder, type Books, type EntryFilter, type Side, type Valuation } from '../ledger/index.ts';
-import { convert, sumOf, type CurrencyCode, type Minor } from '../money/index.ts';
-import type { Account, Id } from '../rows/index.ts';
+import { monthOf } from '../calendar/index.ts';
+import {
+  accountsInOrder,
+  rowsIn,
+  type Books,
+  type EntryFilter,
+  type Side,
+  type Valuation,
+} from '../ledger/index.ts';
+import { sumOf, type CurrencyCode, type Minor } from '../money/index.ts';
+import type { Id } from '../rows/index.ts';
 import { barPeriodsOf, periodBefore, type ReportPeriod } from './periods.ts';
-import { tallyPeriod, type Sums } from './tally.ts';
-import { splitValue, totalValue, valueTallies } from './valued.ts';
+import type { Sums } from './sums.ts';
+import { tallyMonth, tallyRows } from './tally.ts';
+import { nativeTotal, splitValue, totalValue, valuerOf, type Split, type ValuedTally } from './valued.ts';
 
 export interface ReportQuery {
   period: ReportPeriod;
@@ -43,11 +52,12 @@ export interface Report extends ReportQuery, Comparison {
 }
 
 function linesOf(now: Sums, before: Sums): ReportLine[] {
-  const whole = sumOf(now.values(), ({ sum }) => Math.max(sum, 0));
-  return [...new Set([...now.keys(), ...before.keys()])]
+  const whole = sumOf(now.parts, ({ sum }) => Math.max(sum, 0));
+  return now
+    .keysWith(before)
     .map((id) => {
-      const amount = now.get(id)?.sum ?? 0;
-      const previous = before.get(id)?.sum ?? 0;
+      const amount = now.of(id);
+      const previous = before.of(id);
       return { id, amount, previous, hasEntries: now.has(id), share: amount > 0 ? amount / whole : null };
     })
     .sort((a, b) => +b.hasEntries - +a.hasEntries || b.amount - a.amount || b.previous - a.previous);
@@ -55,33 +65,34 @@ function linesOf(now: Sums, before: Sums): ReportLine[] {
 
 /** Counts loaded rows only, so wait for `isLoaded(ledger, reportRange(period))`. */
 export function reportOf(
-  books: Books,
+  { userId, tables, ledger }: Books,
   valuation: Valuation,
   { period, side, budgetId }: ReportQuery,
 ): Report {
-  const visible = accountsInOrder(books.tables.account);
+  const visible = accountsInOrder(tables.account);
   const accounts = visible.filter((each) =>
-    budgetId ? each.budgetId === budgetId : each.ownerId === books.userId,
+    budgetId ? each.budgetId === budgetId : each.ownerId === userId,
   );
-  const unrated = accounts.filter(
-    ({ currency }) => convert(0, currency, valuation.currency, valuation.rates) === null,
-  );
-  const leftOut = new Set<Account>();
-  const valuedIn = (each: ReportPeriod) => {
-    const tallies = tallyPeriod(books.ledger, each, side);
-    for (const account of unrated) if (tallies.has(account.id)) leftOut.add(account);
-    return valueTallies(tallies, accounts, valuation);
+  const value = valuerOf(accounts, valuation);
+  const valuedIn = (each: ReportPeriod): ValuedTally[] => {
+    if (each.unit === 'year') return barPeriodsOf(each).flatMap(valuedIn);
+    if (each.unit === 'week') return value(tallyRows(rowsIn(ledger, each), side));
+    return value(tallyMonth(ledger[monthOf(each.from)], each, side));
   };
 
-  const [now, before] = [valuedIn(period), valuedIn(periodBefore(period))];
-  const lines = (split: 'categories' | 'accounts' | 'members') =>
-    linesOf(splitValue(now, split), splitValue(before, split));
-  const days = splitValue(now, 'days');
-  const bars = barPeriodsOf(period).map((bar) => ({
-    period: bar,
-    amount: bar.from < period.from ? totalValue(valuedIn(bar)) : (days.get(bar.from)?.sum ?? 0),
-  }));
-  const counted = accounts.filter((account) => !leftOut.has(account));
+  // A week's or a month's value is shared out between its days. Other bars are each valued by themselves.
+  const barPeriods = barPeriodsOf(period);
+  const valuedBars = period.unit === 'day' || period.unit === 'year' ? barPeriods.map(valuedIn) : [];
+  const now = period.unit === 'year' ? valuedBars.flat() : valuedIn(period);
+  const before = valuedIn(periodBefore(period));
+  const days = valuedBars.length === 0 ? splitValue(now, 'days') : undefined;
+
+  const lines = (split: Split) => linesOf(splitValue(now, split), splitValue(before, split));
+  const foreign = now
+    .concat(before, ...valuedBars)
+    .filter(({ account }) => account.currency !== valuation.currency);
+  const leftOut = foreign.filter((each) => each.value === null).map(({ account }) => account);
+  const counted = accounts.filter((account) => !leftOut.includes(account));
 
   return {
     period,
@@ -90,12 +101,12 @@ export function reportOf(
     currency: valuation.currency,
     amount: totalValue(now),
     previous: totalValue(before),
-    bars,
-    categories: lines('categories'),
-    accounts: lines('accounts').map((line) => ({
-      ...line,
-      native: now.find(({ account }) => account.id === line.id)?.tally.total ?? 0,
+    bars: barPeriods.map((bar, at) => ({
+      period: bar,
+      amount: days?.of(bar.from) ?? totalValue(valuedBars[at] ?? []),
     })),
+    categories: lines('categories'),
+    accounts: lines('accounts').map((line) => ({ ...line, native: nativeTotal(now, line.id) })),
     members: lines('members'),
     filter: {
       type: side,
@@ -103,7 +114,7 @@ export function reportOf(
       to: period.to,
       accountIds: counted.length < visible.length ? counted.map(({ id }) => id) : undefined,
     },
-    unrated: [...new Set([...leftOut].map(({ currency }) => currency))],
-    usesRates: [...now, ...before].some(({ account }) => account.currency !== valuation.currency),
+    unrated: [...new Set(leftOut.map(({ currency }) => currency))],
+    usesRates: foreign.length > leftOut.length,
   };
 }

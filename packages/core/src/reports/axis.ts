@@ -1,4 +1,4 @@
-const STEPS = 3;
+const STEPS = 4;
 
 /** Round whole numbers, evenly spaced and lowest first, that take in zero and every value. */
 export function ticksFor(values: readonly number[]): number[] {
@@ -8,14 +8,4 @@ export function ticksFor(values: readonly number[]): number[] {
   const step = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
   const [top, bottom] = [Math.ceil(most / step), Math.floor(least / step)];
   return Array.from({ length: top - bottom + 1 }, (_, at) => (bottom + at) * step);
-}
-
-/** A wide letter of the small type, and the least room between two labels. */
-const LETTER_WIDTH = 8;
-const LABEL_GAP = 8;
-
-/** Only every so many columns get a label, so that no two touch. */
-export function labelStride(labels: readonly string[], width: number, fontScale: number): number {
-  const widest = Math.max(0, ...labels.map(({ length }) => length)) * LETTER_WIDTH * fontScale;
-  return Math.ceil(((widest + LABEL_GAP) * labels.length) / width);
 }
