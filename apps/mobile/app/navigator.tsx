@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ComponentProps } from 'react';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { Frame } from '@/components/shell/frame';
 import { RestingTab } from '@/components/shell/resting-tab';
 import { TabBar } from '@/components/shell/tab-bar';
@@ -98,7 +98,13 @@ declare module '@react-navigation/core' {
 
 const Navigation = createStaticNavigation(Stack);
 
-const linking = { enabled: true, prefixes: [createURL('/')], config: { initialRouteName: 'Tabs' } };
+const linking = {
+  enabled: true,
+  prefixes: [createURL('/')],
+  config: { initialRouteName: 'Tabs' },
+  // The default gives up after 150 ms, which would lose a widget's tap on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
+};
 
 export function Navigator() {
   const { dark, accent, page, card, text, border, expense } = usePalette();

@@ -2,8 +2,7 @@ import { decimalOf, type CurrencyCode, type Minor } from '@cardfold/core/money';
 import { ticksFor } from '@cardfold/core/reports';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Glyph, Inline, Label, Money, Tappable } from '@/components/ui';
+import { DragArea, Glyph, Inline, Label, Money, Tappable } from '@/components/ui';
 import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
 import { useFormats } from '@/hooks/use-formats';
 import { usePalette } from '@/hooks/use-look';
@@ -31,7 +30,6 @@ interface BarChartProps<Each extends Bar> {
 }
 
 const TICK_HEIGHT = 24;
-const SLIDE_FROM = 8;
 
 /** Amounts over time. Hovering, focusing or sliding a finger reads a bar out, and pressing opens it. */
 export function BarChart<Each extends Bar>({
@@ -51,7 +49,6 @@ export function BarChart<Each extends Bar>({
 
   const values = bars.map(({ value }) => value);
   const ticks = ticksFor(values);
-  const compact = new Intl.NumberFormat(formats.locale, { notation: 'compact', maximumFractionDigits: 3 });
   const active =
     [pointed.run === run ? pointed.at : -1, marked].find((at) => at in bars) ??
     values.indexOf(Math.max(...values));
@@ -65,10 +62,6 @@ export function BarChart<Each extends Bar>({
     point(at);
     if (bars[at]) onOpen?.(bars[at]);
   };
-  const slide = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SLIDE_FROM, SLIDE_FROM])
-    .onUpdate(({ x }) => point(Math.floor((x / width) * bars.length)));
   const reading = (
     <Inline spread wrap style={styles.fill}>
       <Label variant="detail" tone="secondary">
@@ -89,12 +82,12 @@ export function BarChart<Each extends Bar>({
       ) : (
         <View style={styles.reading}>{reading}</View>
       )}
-      <GestureHandlerRootView style={styles.body}>
+      <View style={styles.body}>
         <View
           style={styles.fill}
           onLayout={({ nativeEvent }) => setWidth((old) => nativeEvent.layout.width || old)}
         >
-          <GestureDetector gesture={slide} touchAction="pan-y">
+          <DragArea onDrag={(_, x) => point(Math.floor((x / width) * bars.length))}>
             <View testID="bars" collapsable={false}>
               <BarColumns
                 columns={bars.map((bar) => ({
@@ -108,19 +101,19 @@ export function BarChart<Each extends Bar>({
                 onPress={open}
               />
             </View>
-          </GestureDetector>
+          </DragArea>
           <BarLabels labels={bars.map((bar) => bar.label)} marked={marked} width={width} />
         </View>
         <View aria-hidden style={styles.axis}>
           {ticks.map((tick) => (
             <View key={tick} style={styles.tick}>
               <Label variant="small" tone="secondary" maxFontSizeMultiplier={1.5}>
-                {compact.format(Number(decimalOf(tick, currency))).replace('-', '−')}
+                {formats.compact(Number(decimalOf(tick, currency)))}
               </Label>
             </View>
           ))}
         </View>
-      </GestureHandlerRootView>
+      </View>
     </View>
   );
 }

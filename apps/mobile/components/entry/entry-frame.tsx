@@ -32,13 +32,14 @@ export function EntryFrame({ title, actions, footer, children }: EntryFrameProps
 
   return (
     <Overlay title={title} onClose={close}>
-      <View style={[styles.stage, wide && styles.dimmed]}>
-        <View
-          style={[
-            styles.sheet,
-            wide ? styles.dialog : { paddingTop: insets.top, paddingBottom: insets.bottom },
-          ]}
-        >
+      <View
+        style={[
+          styles.stage,
+          wide && styles.dimmed,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <View style={[styles.sheet, wide && styles.dialog]}>
           <Inline gap="xs" style={styles.header}>
             <Label variant="heading" role="heading" numberOfLines={1} style={styles.title}>
               {title}
@@ -58,11 +59,12 @@ export function EntryFrame({ title, actions, footer, children }: EntryFrameProps
 
 const useStyles = themedStyles((palette) => ({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.page },
-  dimmed: { padding: SPACE.md, backgroundColor: palette.scrim },
+  dimmed: { backgroundColor: palette.scrim },
   sheet: { flex: 1, width: '100%', maxWidth: SIZE.column, backgroundColor: palette.page, overflow: 'hidden' },
   dialog: {
     maxWidth: SIZE.dialog,
     maxHeight: 760,
+    marginVertical: SPACE.md,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,

@@ -6,6 +6,8 @@ import { selectLocale, selectToday } from './user';
 /** Numbers and dates in the user's locale. */
 export const selectFormats = createSelector([selectLocale, selectToday], (locale, today) => {
   const isThisYear = (day: Day) => day.slice(0, 4) === today.slice(0, 4);
+  const percent = new Intl.NumberFormat(locale, { style: 'percent' });
+  const compact = new Intl.NumberFormat(locale, { notation: 'compact', maximumFractionDigits: 3 });
   return {
     locale,
     isThisYear,
@@ -23,7 +25,9 @@ export const selectFormats = createSelector([selectLocale, selectToday], (locale
       );
     },
     /** 0.5 is 50%. */
-    percent: (fraction: number) => fraction.toLocaleString(locale, { style: 'percent' }),
+    percent: (fraction: number) => percent.format(fraction),
+    /** For a chart's axis: "1.5K". Hermes on iOS writes it out in full. */
+    compact: (figure: number) => compact.format(figure).replace('-', '−'),
     /** A style's `textTransform` would turn the Turkish i into I. */
     upper: (text: string) => text.toLocaleUpperCase(locale),
     capitalised: (text: string) => text.charAt(0).toLocaleUpperCase(locale) + text.slice(1),

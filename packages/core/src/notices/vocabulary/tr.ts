@@ -33,7 +33,7 @@ export const tr: Vocabulary = {
   extra: 'ücret*, komisyon*, masraf*, bsmv, kur, *puan*, kazan(ılan|dığınız)',
   reward: 'nakit iade*, bonus, *puan, mil',
   term: 'aylık, ayda, taksit tutarı, ilk taksit*, her, en az, (en az|asgari|minimum) ödeme*, en fazla',
-  termAfter: 'x #, (y?[ae]|ve) (kadar|varan|üzeri*), üzeri*, nin (altın|üzerin)*, *puan*',
+  termAfter: 'x #, y?[ae] #, (y?[ae]|ve) (kadar|varan|üzeri*), üzeri*, nin (altın|üzerin)*, *puan*',
   instalments: '# (eşit |ay )?taksit*, taksit (sayısı|adedi):? #, taksit: #, # ay vade*',
 
   refund: 'iade*, geri (yüklen|öden|yatır|ödeme|gönderil|aktarıl)*, geri al(ın)*',
