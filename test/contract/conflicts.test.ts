@@ -134,6 +134,17 @@ onEachBackend((backend) => {
     expect(await seen(member, pets)).toBeUndefined();
   });
 
+  test('undoing a move to a private account does not bring the private category along', async () => {
+    const { owner, member, shared } = await household(backend, 'editor');
+    const [pets, secret, purse] = [category(), category({ name: 'Secret' }), account()];
+    const food = entry(shared, '4.00', { categoryId: pets.row.id });
+    await save(owner, pets, food);
+    await save(member, secret, purse, edited(food, { accountId: purse.row.id, categoryId: secret.row.id }));
+    await save(member, food);
+    expect(await seen(owner, food)).toMatchObject({ amount: '4.00', categoryId: null });
+    expect(await seen(owner, secret)).toBeUndefined();
+  });
+
   test('contributions from two devices both count, whatever the goal’s own row says', async () => {
     const bicycle = goal();
     await save(me, bicycle);

@@ -2,7 +2,7 @@ import { decimalOf, MAX_MINOR, minorOf, sumOf } from '../money/index.ts';
 import { ApiError } from '../protocol/index.ts';
 import { instalmentId, type Change, type Id, type InstalmentPlan, type Transaction } from '../rows/index.ts';
 import { contributionsTo, hasEntries } from './normalise.ts';
-import { linksOf, relink, sidesOf } from './references.ts';
+import { linksOf, parentsOf, relink, sidesOf } from './references.ts';
 import { changeAt, Visibility } from './visibility.ts';
 import type { World } from './world.ts';
 
@@ -73,11 +73,18 @@ function settleLinks(before: World, draft: World, userId: Id, group: Change[]): 
       } else if (existed && !before.get(ref.kind, ref.id)) {
         throw new ApiError('forbidden');
       } else {
-        change = relink(change, link, before.get(ref.kind, ref.id)?.deleted ? null : storedId);
+        change = relink(change, link, staysInPlace(before, change) ? storedId : null);
         draft.put(change.kind, change.row);
       }
     }
   }
+}
+
+/** An entry that leaves a private account must not take its stored category along to a shared one. */
+function staysInPlace(before: World, change: Change): boolean {
+  const stored = changeAt(before, { kind: change.kind, id: change.row.id });
+  if (!stored || stored.row.deleted) return false;
+  return JSON.stringify(parentsOf(stored)) === JSON.stringify(parentsOf(change));
 }
 
 /** An account with entries is archived instead of deleted, whichever of the two arrives first. */
