@@ -2,7 +2,8 @@ import { decimalOf, type Minor } from './amount.ts';
 import { decimalsOf, type CurrencyCode } from './currency.ts';
 
 // These symbols name one currency only, yet most locales would spell out the code.
-const OWN_SYMBOL = new Set(['TRY', 'RUB']);
+const OWN_SYMBOL: Partial<Record<CurrencyCode, string>> = { TRY: '₺', RUB: '₽' };
+const SPELT_CODE = /[A-Z]{3}\s?/;
 
 // Building an Intl formatter costs about a hundred times as much as using one.
 const formats = new Map<string, Intl.NumberFormat>();
@@ -14,7 +15,7 @@ function formatFor(locale: string, currency: CurrencyCode, style: 'currency' | '
     format = new Intl.NumberFormat(locale, {
       style,
       currency,
-      currencyDisplay: OWN_SYMBOL.has(currency) ? 'narrowSymbol' : 'symbol',
+      currencyDisplay: OWN_SYMBOL[currency] ? 'narrowSymbol' : 'symbol',
       minimumFractionDigits: decimalsOf(currency),
       maximumFractionDigits: decimalsOf(currency),
     });
@@ -39,7 +40,10 @@ export function formatMoney(
 ): string {
   const sign = minor < 0 ? '−' : signed && minor > 0 ? '+' : '';
   const size = Number(decimalOf(Math.abs(minor), currency));
-  return sign + formatFor(locale, currency, bare ? 'decimal' : 'currency').format(size);
+  const figure = formatFor(locale, currency, bare ? 'decimal' : 'currency').format(size);
+  const symbol = OWN_SYMBOL[currency];
+  // Hermes accepts `narrowSymbol` and ignores it.
+  return sign + (symbol ? figure.replace(SPELT_CODE, symbol) : figure);
 }
 
 export const decimalMarkOf = (locale: string): '.' | ',' =>
@@ -49,7 +53,7 @@ export const decimalMarkOf = (locale: string): '.' | ',' =>
 export const editableAmount = (minor: Minor, currency: CurrencyCode, locale: string): string =>
   decimalOf(minor, currency).replace('.', decimalMarkOf(locale));
 
-/** Hermes has no `Intl.DisplayNames`, but it can spell out one unit of a currency. */
+/** Hermes has no `Intl.DisplayNames`, but it can spell out one unit of a currency: on iOS, always as 1.00. */
 export const nameOfCurrency = (currency: CurrencyCode, locale: string): string =>
   (1)
     .toLocaleString(locale, {
@@ -59,4 +63,4 @@ export const nameOfCurrency = (currency: CurrencyCode, locale: string): string =
       minimumFractionDigits: 0,
       maximumFractionDigits: 0,
     })
-    .replace(/\s*1\s*/, '');
+    .replace(/\s*1([.,]0+)?\s*/, '');
