@@ -36,10 +36,16 @@ export function startApp(services: Services): App {
   store.dispatch(deviceChanged({ locale: services.locale }));
 
   const readStorage = () => Promise.all([store.dispatch(restoreDevice()), store.dispatch(resumeSession())]);
-  const ready = readStorage().then(
-    () => void store.dispatch(startFinished('running')),
-    () => void store.dispatch(startFinished('broken')),
-  );
+  const start = () =>
+    readStorage().then(
+      () => void store.dispatch(startFinished('running')),
+      () => void store.dispatch(startFinished('broken')),
+    );
+  const ready = start();
+  // iOS can start the app unseen before the phone's first unlock, when nothing can be read yet.
+  services.presence.onFrontChange((inFront) => {
+    if (inFront && store.getState().session.phase === 'broken') void start();
+  });
   services.storage.onChange(() => {
     readStorage()
       .then(
@@ -49,6 +55,6 @@ export function startApp(services: Services): App {
   });
 
   const app = { services, i18n, newId, store, ready };
-  for (const { start } of WATCHERS) start?.(app);
+  for (const watcher of WATCHERS) watcher.start?.(app);
   return app;
 }

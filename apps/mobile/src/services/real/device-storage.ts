@@ -27,10 +27,17 @@ export const storage: DeviceStorage = {
 // Background sync needs the token while the phone is locked. Nothing goes into a backup.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/** iOS keeps the keychain when the app is deleted. A secret counts only beside this mark, which goes with the app. */
+const markOf = (name: string) => `has-secret/${name}`;
+
 export const secrets: SecretStore = {
-  get: (name) => SecureStore.getItemAsync(name, KEYCHAIN),
-  set: (name, value) =>
-    value === null
-      ? SecureStore.deleteItemAsync(name, KEYCHAIN)
-      : SecureStore.setItemAsync(name, value, KEYCHAIN),
+  async get(name) {
+    if (await AsyncStorage.getItem(markOf(name))) return SecureStore.getItemAsync(name, KEYCHAIN);
+    return null;
+  },
+  async set(name, value) {
+    if (value === null) return SecureStore.deleteItemAsync(name, KEYCHAIN);
+    await SecureStore.setItemAsync(name, value, KEYCHAIN);
+    await AsyncStorage.setItem(markOf(name), 'true');
+  },
 };

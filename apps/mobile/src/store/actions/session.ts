@@ -35,7 +35,14 @@ const open =
       replica,
       sync: syncEngine(replica, backend, services.storage),
     };
-    await Promise.all([replica.open(), runtime.restoreWatchers()]);
+    try {
+      await Promise.all([replica.open(), runtime.restoreWatchers()]);
+    } catch (error) {
+      // Half a session must not sync, nor pass for a whole one at the next try.
+      runtime.session = null;
+      await folder.close();
+      throw error;
+    }
     dispatch(sessionBegan(user));
   };
 
