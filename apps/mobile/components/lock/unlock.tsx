@@ -14,6 +14,11 @@ import { useBiometricsState } from './use-biometrics-state';
 function useInputCutOff() {
   useEffect(() => {
     Keyboard.dismiss();
+    // A link can open a form that takes the cursor.
+    const shown = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => shown.remove();
+  }, []);
+  useEffect(() => {
     if (Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();

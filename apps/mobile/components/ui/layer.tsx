@@ -1,8 +1,22 @@
-import { createContext, use, useEffect, useId, useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useId, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
 
 /** True behind the lock. A modal is drawn outside its parent, so each must hide itself. */
 export const CoveredContext = createContext(false);
+
+/** Whether the lock, or on a phone a screen that a link opened, now lies over the one that opened a dialog. */
+export function useIsCovered(): boolean {
+  const screen = use(NavigationContext);
+  const buried = useSyncExternalStore(
+    (onChange) => {
+      const stops = [screen?.addListener('focus', onChange), screen?.addListener('blur', onChange)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    () => Platform.OS !== 'web' && screen?.isFocused() === false,
+  );
+  return use(CoveredContext) || buried;
+}
 
 const TopLayerContext = createContext<string | undefined>(undefined);
 const OpenLayerContext = createContext((_id: string): (() => void) | undefined => undefined);
@@ -32,6 +46,7 @@ export function Layer({ title, onClose, onShow, children }: LayerProps) {
   const id = useId();
   const open = use(OpenLayerContext);
   const top = use(TopLayerContext) ?? id;
+  const covered = useIsCovered();
   useEffect(() => open(id), [open, id]);
   return (
     <Modal
@@ -39,7 +54,7 @@ export function Layer({ title, onClose, onShow, children }: LayerProps) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      visible={!use(CoveredContext)}
+      visible={!covered}
       aria-label={title}
       aria-hidden={top !== id}
       onRequestClose={onClose}

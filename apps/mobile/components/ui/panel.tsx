@@ -9,6 +9,7 @@ import { Label } from './label';
 import { Layer } from './layer';
 import { Inline } from './layout';
 import { Rise } from './rise';
+import { TopLayer } from './top-layer';
 
 interface PanelProps {
   title: string;
@@ -17,17 +18,20 @@ interface PanelProps {
   focusRef?: RefObject<TextInput | null>;
   /** Stays above the scrolling content, and keeps the panel's height steady: a search box. */
   pinned?: ReactNode;
+  /** For one that may open over another panel. It can't hold a text box. */
+  topmost?: boolean;
   children: ReactNode;
 }
 
-/** A sheet on a phone and a dialog on a wide screen, open while it is mounted. iOS shows one at a time. */
-export function Panel({ title, onClose, focusRef, pinned, children }: PanelProps) {
+/** A sheet on a phone and a dialog on a wide screen, open while it is mounted. */
+export function Panel({ title, onClose, focusRef, pinned, topmost, children }: PanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  const Ground = topmost ? TopLayer : Layer;
   return (
-    <Layer
+    <Ground
       title={title}
       onClose={onClose}
       onShow={() => requestAnimationFrame(() => focusRef?.current?.focus())}
@@ -56,7 +60,7 @@ export function Panel({ title, onClose, focusRef, pinned, children }: PanelProps
           </ScrollView>
         </Rise>
       </KeyboardAvoidingView>
-    </Layer>
+    </Ground>
   );
 }
 

@@ -57,7 +57,7 @@ export function QuestionHost({ children }: { children: ReactNode }) {
     <AskContext value={ask}>
       {children}
       {open && (
-        <Panel title={open.title} onClose={() => answer(-1)}>
+        <Panel topmost title={open.title} onClose={() => answer(-1)}>
           <Label tone="secondary">{open.message}</Label>
           <Stack gap="sm">
             {open.choices.map(({ label, destructive }, at) => (

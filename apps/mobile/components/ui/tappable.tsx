@@ -13,6 +13,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' 
   onPress: () => void;
   /** For tabs and keys. */
   haptic?: boolean;
+  'aria-current'?: 'page';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -32,10 +33,13 @@ export function Tappable({ role = 'button', haptic, onPress, style, disabled, ..
         press();
       },
     };
+  // A phone's screen reader knows no current page, only a selected control.
+  const current = Platform.OS !== 'web' && rest['aria-current'] && { 'aria-selected': true };
   return (
     <Pressable
       {...rest}
       {...spaceKey}
+      {...current}
       role={role}
       disabled={disabled}
       onPress={press}

@@ -1,6 +1,6 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 import { font } from '@/constants/fonts';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles, usePalette } from '@/hooks/use-look';
@@ -17,6 +17,10 @@ export interface FieldProps {
 
 /** A field's label above it, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  // Only a browser reads an alert aloud by itself.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
   return (
     <View style={useStyles().frame}>
       <Label variant="control">{label}</Label>
