@@ -107,6 +107,7 @@ export function CardFields({ control, account }: CardFieldsProps) {
         control={control}
         name="openingBalance"
         label={account ? t('cards.form.owedOn', { date: day(openedOnOf(account)) }) : t('accounts.owedNow')}
+        hint={account ? undefined : t('cards.form.owedHint')}
         placeholder="0"
         suffix={currency}
         keyboardType={SIGNED_KEYBOARD}
