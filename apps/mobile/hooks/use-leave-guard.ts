@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui';
 import { useGoBack } from './use-go-back';
+import { useUnloadWarning } from './use-unload-warning';
 
 /** Asks before a form with unsaved input closes. The function that it gives leaves without asking. */
 export function useLeaveGuard(hasInput: boolean) {
@@ -12,6 +13,7 @@ export function useLeaveGuard(hasInput: boolean) {
   const goBack = useGoBack();
   const finished = useRef(false);
 
+  useUnloadWarning(hasInput);
   usePreventRemove(hasInput, ({ data }) => {
     if (finished.current) return navigation.dispatch(data.action);
     void confirm({

@@ -5,6 +5,7 @@ import { AccountFields } from '@/components/accounts/account-fields';
 import { AccountRemoval } from '@/components/accounts/account-removal';
 import { useAccountForm } from '@/components/accounts/use-account-form';
 import { ActionButton, GonePage, Page } from '@/components/ui';
+import { useEnterSaves } from '@/hooks/use-enter-saves';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLingering } from '@/hooks/use-lingering';
 import { useSave } from '@/hooks/use-save';
@@ -20,6 +21,7 @@ function AccountEditor({ account }: { account: Account | undefined }) {
   const leave = useLeaveGuard(form.isDirty);
 
   const finish = () => submit(save, leave);
+  useEnterSaves(finish);
   // The page underneath is the deleted account's own.
   const leaveBoth = () => leave(() => navigation.dispatch(StackActions.pop(2)));
 

@@ -31,6 +31,7 @@ import {
   Label,
   Page,
 } from '@/components/ui';
+import { useEnterSaves } from '@/hooks/use-enter-saves';
 import { useFormats } from '@/hooks/use-formats';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
@@ -73,6 +74,7 @@ function PaymentForm({ card, payers }: { card: Card; payers: Account[] }) {
       if (!corrections) return false;
       return save([...edit.value, ...corrections], t('payment.recorded'));
     }, leave);
+  useEnterSaves(finish);
   const action =
     amount === null ? t('payment.title') : t('payment.record', { amount: money(amount, card.currency) });
 
@@ -98,7 +100,6 @@ function PaymentForm({ card, payers }: { card: Card; payers: Account[] }) {
           label={t('common.amount')}
           suffix={card.currency}
           keyboardType="decimal-pad"
-          onSubmitEditing={finish}
         />
       )}
       <FormChoice

@@ -7,6 +7,7 @@ import { CategoryRemoval } from '@/components/categories/category-removal';
 import { IconPicker } from '@/components/categories/icon-picker';
 import { ActionButton, FormText, GonePage, ListSurface, Page, SwitchItem } from '@/components/ui';
 import { useCategories, type ShownCategory } from '@/hooks/use-categories';
+import { useEnterSaves } from '@/hooks/use-enter-saves';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLingering } from '@/hooks/use-lingering';
 import { useSave } from '@/hooks/use-save';
@@ -48,6 +49,7 @@ function CategoryEditor({ category, kind }: { category: ShownCategory | undefine
         ),
       ]);
     }, leave);
+  useEnterSaves(finish);
 
   return (
     <Page
@@ -57,7 +59,7 @@ function CategoryEditor({ category, kind }: { category: ShownCategory | undefine
       }
       footer={<ActionButton label={t('common.save')} onPress={finish} />}
     >
-      <FormText control={control} name="name" label={t('categories.name')} />
+      <FormText control={control} name="name" autoFocus={!category} label={t('categories.name')} />
       {category && (
         <ListSurface>
           <SwitchItem

@@ -15,6 +15,7 @@ import {
   Page,
   useConfirm,
 } from '@/components/ui';
+import { useEnterSaves } from '@/hooks/use-enter-saves';
 import { useFormats } from '@/hooks/use-formats';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLingering } from '@/hooks/use-lingering';
@@ -55,6 +56,7 @@ function GoalEditor({ progress }: { progress: GoalProgress | undefined }) {
         ]),
       leave,
     );
+  useEnterSaves(finish);
 
   const remove = async ({ goal: row, contributions }: GoalProgress) => {
     const sure = await confirm({
@@ -83,7 +85,13 @@ function GoalEditor({ progress }: { progress: GoalProgress | undefined }) {
       }
       footer={<ActionButton label={t('common.save')} onPress={finish} />}
     >
-      <FormText control={control} name="name" label={t('goals.name')} placeholder={t('goals.nameExample')} />
+      <FormText
+        control={control}
+        name="name"
+        autoFocus={!goal}
+        label={t('goals.name')}
+        placeholder={t('goals.nameExample')}
+      />
       <FormText
         control={control}
         name="target"

@@ -14,6 +14,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ReminderFields } from '@/components/reminders/reminder-fields';
 import { ActionButton, GonePage, Page } from '@/components/ui';
+import { useEnterSaves } from '@/hooks/use-enter-saves';
 import { useFormats } from '@/hooks/use-formats';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLingering } from '@/hooks/use-lingering';
@@ -45,18 +46,20 @@ function ReminderEditor({ stored }: { stored: Reminder | undefined }) {
   const currency = currencyWith(useWatch({ control, name: 'accountId' }));
   const leave = useLeaveGuard(isDirty);
 
-  const finish = (details: ReminderDetails) => {
+  const store = (details: ReminderDetails) => {
     // Asked within the tap, or a browser would not show its question.
     void dispatch(askToNotify());
     return save([put('reminder', withDetails(reminder, details, { day: shown.day, currency }))]);
   };
+  const finish = () => submit(store, leave);
+  useEnterSaves(finish);
 
   return (
     <Page
       title={t(stored ? 'reminders.edit' : 'reminders.newTitle')}
-      footer={<ActionButton label={t('common.save')} onPress={() => submit(finish, leave)} />}
+      footer={<ActionButton label={t('common.save')} onPress={finish} />}
     >
-      <ReminderFields control={control} currency={currency} />
+      <ReminderFields control={control} currency={currency} isNew={!stored} />
     </Page>
   );
 }

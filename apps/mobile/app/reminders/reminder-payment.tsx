@@ -29,6 +29,7 @@ import {
   ListSurface,
   Page,
 } from '@/components/ui';
+import { useEnterSaves } from '@/hooks/use-enter-saves';
 import { useFormats } from '@/hooks/use-formats';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOnce } from '@/hooks/use-once';
@@ -51,7 +52,7 @@ function PaymentForm({ payable }: { payable: Payable }) {
 
   const { control, submit, isDirty } = useSchemaForm<PaymentInput, PaymentDetails>(
     (input) => paymentFormSchema(payable, input, locale),
-    paymentInputOf(payable, useAppSelector(selectToday), locale),
+    paymentInputOf(payable, books, useAppSelector(selectToday), locale),
   );
   const leave = useLeaveGuard(isDirty);
   const [fromId, cardId] = useWatch({ control, name: ['fromId', 'cardId'] });
@@ -66,6 +67,8 @@ function PaymentForm({ payable }: { payable: Payable }) {
     const corrections = await askAboutOpening(rowsWritten(paid.value));
     return corrections !== null && finish([...paid.value, ...corrections]);
   };
+  const pay = () => submit(record, leave);
+  useEnterSaves(pay);
 
   return (
     <Page
@@ -79,7 +82,7 @@ function PaymentForm({ payable }: { payable: Payable }) {
           {sources.length > 0 && (
             <ActionButton
               label={t(toCard ? 'reminders.recordPayment' : 'reminders.recordExpense')}
-              onPress={() => submit(record, leave)}
+              onPress={pay}
             />
           )}
         </>

@@ -30,6 +30,7 @@ export function AccountFields({
       <FormText
         control={control}
         name="name"
+        autoFocus={!account}
         label={t('accounts.name')}
         placeholder={t('accounts.nameExample')}
       />

@@ -77,7 +77,7 @@ function MoneyFields({ control, currency }: FieldsProps) {
   );
 }
 
-export function ReminderFields({ control, currency }: FieldsProps) {
+export function ReminderFields({ control, currency, isNew }: FieldsProps & { isNew: boolean }) {
   const { t } = useTranslation();
   const kind = useWatch({ control, name: 'kind' });
   const {
@@ -91,7 +91,7 @@ export function ReminderFields({ control, currency }: FieldsProps) {
   const repeats = REPEATS.map((value) => ({ value, label: t(`reminders.repeats.${value}`) }));
   return (
     <>
-      <FormText control={control} name="title" label={t('reminders.title')} />
+      <FormText control={control} name="title" autoFocus={isNew} label={t('reminders.title')} />
       <FormChoice
         control={control}
         name="kind"

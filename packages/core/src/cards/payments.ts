@@ -1,6 +1,6 @@
 import { plusMonths, type Day } from '../calendar/index.ts';
 import type { Ledger } from '../ledger/index.ts';
-import { decimalOf, type Minor } from '../money/index.ts';
+import { decimalOf, type CurrencyCode, type Minor } from '../money/index.ts';
 import { accept, refuse, type Result } from '../result/index.ts';
 import {
   BLANK_TRANSACTION,
@@ -62,6 +62,20 @@ export function paymentOptions({ amountDue, minimum, split }: Position): Payment
   return options.filter(({ kind, amount }) => amount > 0 && (kind === 'full' || amount !== amountDue));
 }
 
+/** A current account, if possible the debtor's own and in the currency owed. Never a credit card. */
+export function likeliestPayer(
+  payers: readonly Account[],
+  owed: { ownerId: Id | null; currency: CurrencyCode | null },
+): Account | undefined {
+  const fit = ({ ownerId, type, currency }: Account) =>
+    (ownerId === owed.ownerId ? 4 : 0) +
+    (type === 'bank' || type === 'debit' ? 2 : 0) +
+    (currency === owed.currency ? 1 : 0);
+  return payers
+    .filter(({ type }) => type !== 'credit')
+    .reduce<Account | undefined>((best, each) => (best && fit(best) >= fit(each) ? best : each), undefined);
+}
+
 /** The account set to pay the card, else the one that last did, else the likeliest. */
 export function usualPayer(
   card: Account,
@@ -72,12 +86,9 @@ export function usualPayer(
   const lastPayment = cardRows(card.id, ledger, { from: plusMonths(today, -3) }).find(
     ({ toAccountId }) => toAccountId === card.id,
   );
-  const current = payers.filter(({ type }) => type === 'bank' || type === 'debit');
   return (
     payers.find(({ id }) => id === card.payFromAccountId) ??
     payers.find(({ id }) => id === lastPayment?.accountId) ??
-    current.find(({ currency }) => currency === card.currency) ??
-    current[0] ??
-    payers.find(({ type }) => type !== 'credit')
+    likeliestPayer(payers, card)
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { anAccount, anEntry, ME, someBooks } from '../../test/builders.ts';
+import { anAccount, anEntry, ME, nextId, someBooks } from '../../test/builders.ts';
 import { aCard, booksAfter, liveRows } from '../../test/card-builders.ts';
 import { aReminder } from '../../test/reminder-builders.ts';
 import { builtInCategoryId, rowsIn } from '../ledger/index.ts';
@@ -25,7 +25,7 @@ const booksWith = (reminder, transaction = []) =>
 function pay(books, typed = {}) {
   const [reminder] = Object.values(books.tables.reminder);
   const payable = { reminder, occurrence: firstOpen(reminder, books, TODAY), accounts };
-  const input = { ...paymentInputOf(payable, TODAY, 'de'), ...typed };
+  const input = { ...paymentInputOf(payable, books, TODAY, 'de'), ...typed };
   const { data, error } = paymentFormSchema(payable, input, 'de').safeParse(input);
   if (error) return Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message]));
   return payOccurrence(payable, books, data).value;
@@ -64,6 +64,24 @@ test('two devices that pay one date make one expense, and the next date makes an
   expect(rowsIn(booksAfter(both, pay(both)).ledger, {})).toHaveLength(2);
 });
 
+test('with no account named, it is paid from a current account, and next time from whatever paid last', () => {
+  const books = booksWith({ ...rent, accountId: null, currency: 'EUR' });
+  expect(liveRows(pay(books))).toMatchObject([{ accountId: bank.id }]);
+  const paidByCard = booksAfter(books, pay(books, { fromId: card.id }));
+  expect(liveRows(pay(paidByCard))).toMatchObject([{ accountId: card.id }]);
+});
+
+test('a partner’s shared account is not offered before one’s own', () => {
+  const reminder = { ...rent, accountId: null };
+  const books = booksWith(reminder);
+  const payable = {
+    reminder,
+    occurrence: firstOpen(reminder, books, TODAY),
+    accounts: [anAccount({ ownerId: nextId() }), bank],
+  };
+  expect(paymentInputOf(payable, books, TODAY, 'de').fromId).toBe(bank.id);
+});
+
 test('euros are never booked as dollars', () => {
   expect(Object.keys(pay(booksWith(rent), { fromId: dollars.id }))).toEqual(['sent']);
   expect(liveRows(pay(booksWith(rent), { fromId: dollars.id, sent: '1055' }))).toMatchObject([
@@ -73,7 +91,7 @@ test('euros are never booked as dollars', () => {
 
 test('what is missing is asked for', () => {
   const bare = booksWith(aReminder(TODAY, { kind: 'card_payment' }));
-  expect(pay(bare)).toEqual({ fromId: 'noAccount', cardId: 'reminders.noCard' });
+  expect(pay(bare, { fromId: null })).toEqual({ fromId: 'noAccount', cardId: 'reminders.noCard' });
   expect(pay(bare, { fromId: card.id, cardId: card.id, amount: '5' })).toEqual({
     fromId: 'reminders.paysItself',
   });

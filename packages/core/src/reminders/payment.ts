@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Day } from '../calendar/index.ts';
-import { recordPayment, type PaymentProblem } from '../cards/index.ts';
+import { likeliestPayer, recordPayment, usualPayer, type PaymentProblem } from '../cards/index.ts';
 import { typedAmount } from '../forms/index.ts';
 import { builtInCategoryId, categoriesOf, findTransaction, type Books } from '../ledger/index.ts';
 import { editableAmount, minorOf, type CurrencyCode } from '../money/index.ts';
@@ -54,8 +54,10 @@ export function paymentCurrencies(
   return !paying || paying === owed ? { amount: owed, sent: null } : { amount: card ?? null, sent: paying };
 }
 
+/** Offers the reminder's account, else the one that paid last time, else the likeliest. */
 export function paymentInputOf(
   { reminder, occurrence, accounts }: Payable,
+  { ledger, userId }: Books,
   today: Day,
   locale: string,
 ): PaymentInput {
@@ -64,9 +66,15 @@ export function paymentInputOf(
   const card = accounts.find(({ id, type }) => id === cardId && type === 'credit');
   const others = accounts.filter((account) => account !== card);
   const { amount, currency } = occurrence;
+  const last = reminder.settledThrough
+    ? findTransaction(ledger, derivedId('reminder', reminder.id, reminder.settledThrough))
+    : undefined;
   const from =
     others.find(({ id }) => id === reminder.accountId) ??
-    others.find(({ id }) => id === card?.payFromAccountId) ??
+    others.find(({ id }) => id === last?.accountId) ??
+    (card
+      ? usualPayer(card, others, ledger, today)
+      : likeliestPayer(others, { ownerId: userId, currency })) ??
     (others.length === 1 ? others[0] : undefined);
   const typed = amount && currency ? editableAmount(amount, currency, locale) : '';
   return {

@@ -1,0 +1,2 @@
+/** Has the browser ask before its tab reloads or closes. Phones have neither. */
+export const useUnloadWarning: (needed: boolean) => void = () => undefined;
