@@ -29,6 +29,8 @@ import { selectAccounts, selectBooks } from '@/src/store/selectors/books';
 import { selectToday } from '@/src/store/selectors/user';
 
 const SWATCHES = Object.values(ACCOUNT_SWATCHES);
+/** Neighbouring swatches look alike, so each new account's colour is three further on. */
+const SWATCH_STEP = 3;
 
 /** Gives the edit that moves a card to other days, once the user has said since when they apply. */
 function useDaysChange() {
@@ -73,7 +75,7 @@ export function useAccountForm(stored: Account | undefined, currency: CurrencyCo
   const [id] = useState(useApp().newId);
   const openedOn = useAppSelector(selectToday);
   const count = useAppSelector((state) => selectAccounts(state).length);
-  const color = SWATCHES[count % SWATCHES.length] ?? ACCOUNT_SWATCHES.indigo;
+  const color = SWATCHES[(count * SWATCH_STEP) % SWATCHES.length] ?? ACCOUNT_SWATCHES.indigo;
   const account: Account = stored ?? {
     ...BLANK_ACCOUNT,
     id,
