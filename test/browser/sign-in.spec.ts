@@ -37,7 +37,7 @@ test('Setup switches language at once and can create the first account', async (
   await button(page, /^Language/).click();
   await page.getByRole('radio', { name: 'Türkçe' }).click();
   await button(page, 'İlk hesabı oluştur').click();
-  await page.getByLabel('Ad', { exact: true }).fill('Cüzdan');
+  await page.getByLabel('Hesap adı').fill('Cüzdan');
   await page.getByLabel('Açılış bakiyesi').fill('1.234,56 TL');
   await button(page, 'Kaydet').click();
   await expect(totalBalance(page)).toHaveText('TOPLAM BAKİYE₺1.234,56');
