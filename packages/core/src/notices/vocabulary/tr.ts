@@ -33,7 +33,7 @@ export const tr: Vocabulary = {
   extra: 'ücret*, komisyon*, masraf*, bsmv, kur, *puan*, kazan(ılan|dığınız)',
   reward: 'nakit iade*, bonus, *puan, mil',
   term: 'aylık, ayda, taksit tutarı, ilk taksit*, her, en az, (en az|asgari|minimum) ödeme*, en fazla',
-  termAfter: 'x #, y?[ae] #, (y?[ae]|ve) (kadar|varan|üzeri*), üzeri*, nin (altın|üzerin)*, *puan*',
+  termAfter: 'x #, (y?[ae]|ve) (kadar|varan|üzeri*), üzeri*, nin (altın|üzerin)*, *puan*',
   instalments: '# (eşit |ay )?taksit*, taksit (sayısı|adedi):? #, taksit: #, # ay vade*',
 
   refund: 'iade*, geri (yüklen|öden|yatır|ödeme|gönderil|aktarıl)*, geri al(ın)*',
@@ -81,7 +81,7 @@ export const tr: Vocabulary = {
     *(ma|me|iş)(nıza|nize|inize|larınıza|lerinize|ya|ye|na|ine) ~ (puan|bonus|iade)*, hazır, hemen, çekiliş,
     kazan(ın|mak|abilir*), (puan|bonus|iade|mil|harca) ~ kazan, faizsiz, yeni müşteri*, avantaj*, promosyon*,
     harca, öde, (üye|abone) ol, keşfet*, dene, yararlan*, faydalan*, *[ıu]rs[ae]n(ız)?, *dığın(ız)?d[ae],
-    dolandırıcı*`,
+    dolandırıcı*, (alışverişleri|harcamaları|ödemeleri)(n|n[ıi]z)d[ae]`,
 
   at: `iş ?yeri, alıcı, gönderen, gönderici, işlem yeri, firma, kurum, (alıcı|gönderen|iş ?yeri) (adı|ismi),
     mağaza:`,
