@@ -44,3 +44,19 @@ test('neither the browser’s Back nor a reload loses what was typed without ask
   await asked;
   await expect(page.getByLabel('Name')).toHaveValue('Holiday');
 });
+
+test('a double click’s second half does not reach what the first one brought up', async ({
+  page,
+  newUser,
+  signIn,
+}) => {
+  await signIn(page, await newUser({ account: [anAccount()] }));
+  await button(page, 'Add account').click();
+  await page.getByLabel('Name').fill('Holiday');
+  await button(page, /^Currency:/).dblclick({ delay: 100 });
+  await button(page, 'Close').click();
+  // Home's "+" lies under Save.
+  await button(page, 'Save').dblclick({ delay: 200 });
+  await expect(page.getByRole('link', { name: /^Holiday/ })).toContainText('€0.00');
+  await expect(page).toHaveURL('/');
+});

@@ -12,6 +12,7 @@ import { RestingTab } from '@/components/shell/resting-tab';
 import { TabBar } from '@/components/shell/tab-bar';
 import { usePalette } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
+import { useStrayClickGuard } from '@/hooks/use-stray-click-guard';
 import { selectLocked } from '@/src/store/selectors/lock';
 import { selectStage } from '@/src/store/selectors/user';
 import { accountScreens } from './accounts/screens';
@@ -107,6 +108,7 @@ const linking = {
 };
 
 export function Navigator() {
+  useStrayClickGuard();
   const { dark, accent, page, card, text, border, expense } = usePalette();
   const colors = { primary: accent, background: page, card, text, border, notification: expense };
   // A page's title can be an account's name, which the lock must hide too.
