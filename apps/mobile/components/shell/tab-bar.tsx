@@ -22,7 +22,6 @@ export function TabBar({ current }: { current: string | undefined }) {
         role="link"
         haptic
         aria-current={here ? 'page' : undefined}
-        accessibilityState={{ selected: here }}
         onPress={() => navigation.navigate('Tabs', { screen: name })}
         style={styles.tab}
       >
