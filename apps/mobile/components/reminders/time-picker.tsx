@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { ActionButton, Panel } from '@/components/ui';
+import { PickerDialog } from '@/components/ui/picker-dialog';
 import { useFormats } from '@/hooks/use-formats';
 import { usePalette } from '@/hooks/use-look';
 import type { TimePickerProps } from './time-picker-props';
@@ -20,14 +21,7 @@ export function TimePicker({ title, value, onChoose, onClose }: TimePickerProps)
   };
 
   if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode="time"
-        value={moment}
-        onValueChange={(_, chosen) => choose(chosen)}
-        onDismiss={onClose}
-      />
-    );
+    return <PickerDialog mode="time" value={moment} onChoose={choose} onClose={onClose} />;
   }
   return (
     <Panel title={title} onClose={onClose}>
