@@ -54,7 +54,7 @@ export function Tappable({ role = 'button', haptic, onPress, style, disabled, ..
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.95 },
+  hovered: { filter: 'brightness(0.96)' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

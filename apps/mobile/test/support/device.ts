@@ -48,7 +48,7 @@ export const memoryServices = (overrides = {}) => ({
   randomBytes: (count) => new Uint8Array(randomBytes(count)),
   sha256: async (text) => createHash('sha256').update(text).digest('hex'),
   notifier: silentNotifier,
-  files: null,
+  files: { clear: () => undefined },
   notificationSource: null,
   widget: null,
   background: null,

@@ -55,6 +55,7 @@ const close =
     dispatch(sessionEnded(reason));
     await session.folder.close();
     if (reason === 'signedOut' || reason === 'deleted') await session.folder.erase();
+    runtime.services.files.clear();
   };
 
 /** Makes the running session the stored one: at start, after a sign-in, and after another tab's write. */
