@@ -1,4 +1,4 @@
-import { button, goTo, totalBalance } from './support/entry.ts';
+import { button, goTo, spend, totalBalance } from './support/entry.ts';
 import { anAccount, anEntry, expect, expectAccessible, shown, test } from './support/index.ts';
 
 const dollars = () => anAccount({ name: 'Dollars', currency: 'USD', openingBalance: '100.00' });
@@ -66,4 +66,18 @@ test('an account with entries can only be archived, and an empty one is deleted 
   await expect(button(page, 'Add entry to this account')).toBeDisabled();
   await expectAccessible(page);
   await expect.poll(() => user.rows('account')).toMatchObject([{ name: 'Used', archived: true }]);
+});
+
+test('a tab that was out of sight during an edit shows it on return', async ({ page, newUser, signIn }) => {
+  await signIn(page, await newUser({ account: [anAccount({ openingBalance: '100.00' })] }));
+  for (const place of ['Transactions', 'Reports', 'Home']) await goTo(page, place);
+  await spend(page, '9');
+  await expect(totalBalance(page)).toContainText('€91.00');
+  await goTo(page, 'Reports');
+  await expect(page.getByTestId('report-total')).toContainText('€9.00');
+  await goTo(page, 'Transactions');
+  await spend(page, '1');
+  await expect(button(page, /Groceries/)).toHaveCount(2);
+  await goTo(page, 'Home');
+  await expect(shown(page, '€90.00')).toBeVisible();
 });

@@ -5,10 +5,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import type { ComponentProps } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Frame } from '@/components/shell/frame';
-import { RestingTab } from '@/components/shell/resting-tab';
+import { RestingTab, TabChoice } from '@/components/shell/resting-tab';
 import { TabBar } from '@/components/shell/tab-bar';
 import { usePalette } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
@@ -37,9 +36,10 @@ import { widgetScreens } from './widget/screens';
 
 const Tabs = createBottomTabNavigator({
   tabBar: ({ state }) => <TabBar current={state.routeNames[state.index]} />,
+  layout: ({ state, children }) => <TabChoice state={state}>{children}</TabChoice>,
   screenLayout: ({ route, children }) => <RestingTab name={route.name}>{children}</RestingTab>,
   backBehavior: 'history',
-  screenOptions: { headerShown: false, freezeOnBlur: true },
+  screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomePage, linking: '' },
     Transactions: { screen: TransactionsPage, linking: 'transactions' },
@@ -59,7 +59,7 @@ const OVER_THE_CURRENT_SCREEN: NativeStackNavigationOptions =
     : { animation: 'slide_from_bottom', animationDuration: 200, gestureEnabled: false };
 
 const Stack = createNativeStackNavigator({
-  layout: ({ state, children }: ComponentProps<typeof Frame>) => <Frame state={state}>{children}</Frame>,
+  layout: ({ state, children }) => <Frame state={state}>{children}</Frame>,
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: { SignIn: { screen: SignInPage, linking: 'sign-in' } } },

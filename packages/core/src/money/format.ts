@@ -63,4 +63,4 @@ export const nameOfCurrency = (currency: CurrencyCode, locale: string): string =
       minimumFractionDigits: 0,
       maximumFractionDigits: 0,
     })
-    .replace(/\s*1([.,]0+)?\s*/, '');
+    .replace(/₺?\s*1([.,]0+)?\s*/, '');

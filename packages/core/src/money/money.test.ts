@@ -122,9 +122,10 @@ describe('conversion', () => {
 });
 
 test('a currency has its name in each language', () => {
-  expect(['en', 'de', 'ru'].map((locale) => nameOfCurrency('TRY', locale))).toEqual([
+  expect(['en', 'de', 'tr', 'ru'].map((locale) => nameOfCurrency('TRY', locale))).toEqual([
     'Turkish lira',
     'Türkische Lira',
+    'Türk lirası',
     'турецкая лира',
   ]);
 });
