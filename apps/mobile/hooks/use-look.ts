@@ -8,6 +8,11 @@ export const usePalette = (): Palette => use(PaletteContext);
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
 
+export const LargeTextContext = createContext(false);
+
+/** Whether the system's text size is so large that things which share a line need one each. */
+export const useLargeText = (): boolean => use(LargeTextContext);
+
 /** Makes a hook for styles that depend on the palette. Each sheet is built once. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (palette: Palette) => Sheet & StyleSheet.NamedStyles<Record<string, unknown>>,

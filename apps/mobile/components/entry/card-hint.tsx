@@ -1,10 +1,11 @@
 import type { Card } from '@cardfold/core/cards';
 import { entryOutlook } from '@cardfold/core/entry';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Glyph, Inline, Label } from '@/components/ui';
 import { useFormats } from '@/hooks/use-formats';
-import { useAppSelector } from '@/hooks/use-store';
+import { useApp, useAppSelector } from '@/hooks/use-store';
 import { selectLedger } from '@/src/store/selectors/books';
 import { selectToday } from '@/src/store/selectors/user';
 import type { EntryState } from './use-entry-input';
@@ -13,7 +14,9 @@ import type { EntryState } from './use-entry-input';
 export function CardHint({ card, entry: { input, written, stored } }: { card: Card; entry: EntryState }) {
   const { t } = useTranslation();
   const { money, day } = useFormats();
-  const ledger = useAppSelector(selectLedger);
+  const { store } = useApp();
+  // As it was on opening, or the purchase would count twice between being saved and Entry closing.
+  const [ledger] = useState(() => selectLedger(store.getState()));
   const today = useAppSelector(selectToday);
   const { available, due } = entryOutlook(
     card,

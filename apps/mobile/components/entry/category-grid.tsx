@@ -1,10 +1,10 @@
 import type { Id } from '@cardfold/core/rows';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Glyph, Label, Tappable } from '@/components/ui';
 import { RADIUS, tint } from '@/constants/theme';
 import type { ShownCategory } from '@/hooks/use-categories';
-import { themedStyles } from '@/hooks/use-look';
+import { themedStyles, useLargeText } from '@/hooks/use-look';
 import type { EntryState } from './use-entry-input';
 
 interface CategoryGridProps extends Pick<EntryState, 'change'> {
@@ -15,8 +15,7 @@ interface CategoryGridProps extends Pick<EntryState, 'change'> {
 export function CategoryGrid({ categories, value, change }: CategoryGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const cramped = width / fontScale < 310;
+  const large = useLargeText();
   return (
     <View role="radiogroup" aria-label={t('common.category')} style={styles.grid}>
       {categories.map(({ id, label, icon, color }) => (
@@ -26,7 +25,7 @@ export function CategoryGrid({ categories, value, change }: CategoryGridProps) {
           aria-checked={id === value}
           haptic
           onPress={() => change({ categoryId: id })}
-          style={[styles.tile, cramped && styles.half, id === value && styles.chosen]}
+          style={[styles.tile, large && styles.half, id === value && styles.chosen]}
         >
           <Glyph icon={icon} size={22} color={color} />
           <Label

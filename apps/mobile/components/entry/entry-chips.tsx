@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { DayPicker, Inline, Label, Pill, useProblemText } from '@/components/ui';
 import { swatchOf } from '@/constants/theme';
 import { useDayName } from '@/hooks/use-day-name';
+import { useFormats } from '@/hooks/use-formats';
+import { useLargeText } from '@/hooks/use-look';
 import { AccountChooser } from './account-chooser';
 import type { EntrySeed } from './entry-seed';
 import { InstalmentsPanel } from './instalments-panel';
@@ -23,6 +25,8 @@ export function EntryChips({
   const { input, account, maySplit, change } = entry;
   const { t } = useTranslation();
   const date = useDayName()(input.date);
+  const { isThisYear } = useFormats();
+  const needsTwoLines = useLargeText() || !isThisYear(input.date);
   const problem = useProblemText()(problems.accountId ?? problems.note);
   const [open, setOpen] = useState<'account' | 'date' | 'instalments' | 'note' | null>(opens ?? null);
   const close = () => setOpen(null);
@@ -33,7 +37,7 @@ export function EntryChips({
   // With a fourth chip, the date gives up its icon and the note its words, so that the card's name fits.
   return (
     <>
-      <Inline style={styles.chips}>
+      <Inline wrap={needsTwoLines} style={styles.chips}>
         {input.mode !== 'transfer' && (
           <Pill
             dot={account && swatchOf(account)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Caption, Glyph, Inline, Label, Money, Rise, Stack } from '@/components/ui';
 import { HERO, RADIUS, SPACE } from '@/constants/theme';
 import { useFormats } from '@/hooks/use-formats';
+import { useLargeText } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectOverview } from '@/src/store/selectors/books';
 import { selectToday, selectValuation } from '@/src/store/selectors/user';
@@ -16,6 +17,7 @@ const SIDES = [
 export function BalanceCard() {
   const { t } = useTranslation();
   const formats = useFormats();
+  const large = useLargeText();
   const overview = useAppSelector(selectOverview);
   const today = useAppSelector(selectToday);
   const { currency, rates } = useAppSelector(selectValuation);
@@ -34,9 +36,9 @@ export function BalanceCard() {
             )}
           </View>
           <View style={styles.month}>
-            <Inline gap="md">
+            <Inline gap="md" wrap>
               {SIDES.map(([side, icon]) => (
-                <Inline key={side} testID={`month-${side}`} style={styles.fill}>
+                <Inline key={side} testID={`month-${side}`} style={large ? styles.line : styles.fill}>
                   <View style={styles.arrow}>
                     <Glyph icon={icon} size={16} color={HERO.text} />
                   </View>
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.sheet, padding: SPACE.gutter, gap: SPACE.lg },
   month: { backgroundColor: HERO.inset, borderRadius: RADIUS.control, padding: SPACE.md, gap: SPACE.md },
   fill: { flex: 1 },
+  line: { width: '100%' },
   arrow: {
     width: 30,
     height: 30,

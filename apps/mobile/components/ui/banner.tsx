@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACE, tint, type Tone } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-look';
+import { useLargeText, usePalette } from '@/hooks/use-look';
 import { LinkButton } from './buttons';
 import { Glyph, type IconName } from './glyph';
 import { Label } from './label';
@@ -15,12 +15,13 @@ interface BannerProps {
 /** A note in the flow of a page. With the expense tone it is an error, and is read out at once. */
 export function Banner({ message, icon = 'information-circle', tone = 'accent', action }: BannerProps) {
   const palette = usePalette();
+  const large = useLargeText();
   return (
     <View
       role={tone === 'expense' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: tint(palette[tone], palette) }]}
     >
-      <View style={styles.words}>
+      <View style={[styles.words, large && styles.ownLine]}>
         <Glyph icon={icon} tone={tone} />
         <Label variant="detail">{message}</Label>
       </View>
@@ -39,6 +40,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.md,
   },
+  ownLine: { flexBasis: '100%' },
   words: {
     flexGrow: 1,
     flexShrink: 1,

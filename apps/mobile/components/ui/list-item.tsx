@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-look';
+import { themedStyles, useLargeText } from '@/hooks/use-look';
 import { Glyph, Tile, type IconName } from './glyph';
 import { Label } from './label';
 import { Surface } from './layout';
@@ -35,12 +35,13 @@ export function ListItem({
   ...rest
 }: ListItemProps) {
   const styles = useStyles();
+  const large = useLargeText();
   const content = (
     <>
       <View style={styles.line}>
         {leading ?? (icon && <Tile icon={icon} tone={tone} size={40} />)}
         <View style={styles.body}>
-          <View style={styles.words}>
+          <View style={[styles.words, large && styles.largeWords]}>
             <Label variant="strong" tone={tone} numberOfLines={titleLines}>
               {title}
             </Label>
@@ -124,6 +125,7 @@ const useStyles = themedStyles((palette) => ({
   // A huge amount drops under the title instead of squeezing it.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  largeWords: { flexBasis: 170 },
   list: { padding: 0, gap: 0, overflow: 'hidden' },
   divider: { height: 1, marginHorizontal: SPACE.lg, backgroundColor: palette.border, opacity: 0.7 },
   track: {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE, tint, type Tone } from '@/constants/theme';
-import { themedStyles, usePalette } from '@/hooks/use-look';
+import { themedStyles, useLargeText, usePalette } from '@/hooks/use-look';
 import { Glyph, type IconName } from './glyph';
 import { Label } from './label';
 import { Tappable, type TappableProps } from './tappable';
@@ -18,8 +18,9 @@ interface PillProps extends Omit<TappableProps, 'children'> {
 /** A chip that opens a choice or switches a filter. */
 export function Pill({ label, icon, dot, active, style, ...rest }: PillProps) {
   const styles = useStyles();
+  const large = useLargeText();
   return (
-    <Tappable {...rest} style={[styles.pill, active && styles.active, style]}>
+    <Tappable {...rest} style={[styles.pill, large && styles.large, active && styles.active, style]}>
       {dot !== undefined && <View style={[styles.dot, { backgroundColor: dot }]} />}
       {icon && <Glyph icon={icon} size={18} tone={active ? 'accent' : 'secondary'} />}
       {label !== undefined && (
@@ -60,6 +61,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     outlineOffset: -2,
   },
+  large: { maxWidth: 320 },
   active: { borderColor: palette.accent, backgroundColor: tint(palette.accent, palette) },
   dot: { width: 12, height: 12, borderRadius: RADIUS.round },
   badge: {

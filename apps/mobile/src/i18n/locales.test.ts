@@ -69,6 +69,7 @@ test('every key is used', () => {
   );
   const isUsed = (key) =>
     source.includes(`'${key}'`) ||
+    (source.includes(`'${key.split('.')[0]}', { returnObjects`) && names.has(key.split('.').at(-1))) ||
     templates.some((template) =>
       template
         .exec(key)

@@ -19,16 +19,15 @@ export interface EntryFilter {
   query?: string;
 }
 
-export function passesFilter(row: Transaction, filter: Omit<EntryFilter, 'query'>): boolean {
-  const { accountIds, categoryIds, type, from, to, memberId } = filter;
-  return (
+function filterTest({ accountIds, categoryIds, type, from, to, memberId }: EntryFilter) {
+  const accounts = accountIds && new Set<Id | null>(accountIds);
+  return (row: Transaction) =>
     (!from || row.date >= from) &&
     (!to || row.date <= to) &&
     (!type || (type === 'transfer' ? row.type : sideOf(row)) === type) &&
     (!memberId || (row.createdBy ?? NONE) === memberId) &&
     (!categoryIds || categoryIds.includes(row.categoryId ?? NONE)) &&
-    (!accountIds || accountIds.some((id) => id === row.accountId || id === row.toAccountId))
-  );
+    (!accounts || accounts.has(row.accountId) || accounts.has(row.toAccountId));
 }
 
 const foldedNotes = new WeakMap<readonly Transaction[], string[]>();
@@ -62,6 +61,7 @@ export function findEntries(
   limit = Infinity,
 ): Transaction[] {
   const tests = searchWords(filter.query ?? '').map((word) => wordTest(word, names));
+  const passes = filterTest(filter);
   const found: Transaction[] = [];
   for (const { rows } of bucketsIn(ledger, filter)) {
     if (!rows) continue;
@@ -69,7 +69,7 @@ export function findEntries(
     let at = 0;
     for (const row of rows) {
       const note = notes[at++] ?? '';
-      if (!tests.every((test) => test(row, note)) || !passesFilter(row, filter)) continue;
+      if (!tests.every((test) => test(row, note)) || !passes(row)) continue;
       if (found.push(row) >= limit) return found;
     }
   }

@@ -7,6 +7,7 @@ import { selectLocale, selectToday } from './user';
 export const selectFormats = createSelector([selectLocale, selectToday], (locale, today) => {
   const isThisYear = (day: Day) => day.slice(0, 4) === today.slice(0, 4);
   const percent = new Intl.NumberFormat(locale, { style: 'percent' });
+  const underOnePercent = new Intl.NumberFormat(locale, { style: 'percent', maximumSignificantDigits: 1 });
   const compact = new Intl.NumberFormat(locale, { notation: 'compact', maximumFractionDigits: 3 });
   return {
     locale,
@@ -25,7 +26,7 @@ export const selectFormats = createSelector([selectLocale, selectToday], (locale
       );
     },
     /** 0.5 is 50%. */
-    percent: (fraction: number) => percent.format(fraction),
+    percent: (fraction: number) => (fraction < 0.01 ? underOnePercent : percent).format(fraction),
     /** For a chart's axis: "1.5K". Hermes on iOS writes it out in full. */
     compact: (figure: number) => compact.format(figure).replace('-', '−'),
     /** A style's `textTransform` would turn the Turkish i into I. */
