@@ -20,11 +20,15 @@ export function useIsCovered(): boolean {
 
 const TopLayerContext = createContext<string | undefined>(undefined);
 const OpenLayerContext = createContext((_id: string): (() => void) | undefined => undefined);
+/** A layer's id starts with the id of the one that it was opened from. */
+const OuterLayerContext = createContext('');
 
 export function LayerHost({ children }: { children: ReactNode }) {
   const [layers, setLayers] = useState<string[]>([]);
   const [open] = useState(() => (id: string) => {
-    setLayers((below) => [...below, id]);
+    // When two open together, the inner one reports first.
+    const isInner = (other: string) => other.startsWith(id);
+    setLayers((all) => [...all.filter((each) => !isInner(each)), id, ...all.filter(isInner)]);
     return () => setLayers((all) => all.filter((each) => each !== id));
   });
   return (
@@ -43,7 +47,7 @@ interface LayerProps {
 
 /** Lies over the whole window while it is mounted. A screen reader hears only the uppermost. */
 export function Layer({ title, onClose, onShow, children }: LayerProps) {
-  const id = useId();
+  const id = use(OuterLayerContext) + useId();
   const open = use(OpenLayerContext);
   const top = use(TopLayerContext) ?? id;
   const covered = useIsCovered();
@@ -60,7 +64,7 @@ export function Layer({ title, onClose, onShow, children }: LayerProps) {
       onRequestClose={onClose}
       onShow={onShow}
     >
-      {children}
+      <OuterLayerContext value={id}>{children}</OuterLayerContext>
     </Modal>
   );
 }

@@ -30,24 +30,38 @@ function filterTest({ accountIds, categoryIds, type, from, to, memberId }: Entry
     (!accounts || accounts.has(row.accountId) || accounts.has(row.toAccountId));
 }
 
-const foldedNotes = new WeakMap<readonly Transaction[], string[]>();
+type Rows = readonly Transaction[];
 
-/** A month's notes are folded in one call and kept until the month changes. No note holds a NUL. */
-function notesOf(rows: readonly Transaction[]): string[] {
-  const notes = foldedNotes.get(rows) ?? foldText(rows.map(({ note }) => note ?? '').join('\0')).split('\0');
+const foldedNotes = new WeakMap<Rows, string>();
+
+/** The places of the rows whose note holds a word. */
+function placesOf(word: string, rows: Rows): Set<number> {
+  // A month's notes are folded as one text, kept until the month changes. No note holds a NUL.
+  const notes = foldedNotes.get(rows) ?? foldText(`${rows.map(({ note }) => note).join('\0')}\0`);
   foldedNotes.set(rows, notes);
-  return notes;
+  const places = new Set<number>();
+  for (let place = 0, end = -1, hit = notes.indexOf(word); hit >= 0; place++) {
+    end = notes.indexOf('\0', end + 1);
+    if (hit > end) continue;
+    places.add(place);
+    hit = notes.indexOf(word, end + 1);
+  }
+  return places;
 }
 
+/** For each month, a test of its rows. */
 function wordTest(word: string, names: Readonly<Record<Id, string>>) {
   const named = new Set<Id | null>();
   for (const [id, name] of Object.entries(names)) if (foldText(name).includes(word)) named.add(id);
   const figure = /^\d+([.,]\d+)?$/.test(word) ? Number(word.replace(',', '.')) : null;
-  return (row: Transaction, note: string) =>
-    note.includes(word) ||
-    (named.size > 0 &&
-      (named.has(row.categoryId) || named.has(row.accountId) || named.has(row.toAccountId))) ||
-    (figure !== null && Number(row.amount) === figure);
+  return (rows: Rows) => {
+    const noted = placesOf(word, rows);
+    return (row: Transaction, place: number) =>
+      noted.has(place) ||
+      (named.size > 0 &&
+        (named.has(row.categoryId) || named.has(row.accountId) || named.has(row.toAccountId))) ||
+      (figure !== null && Number(row.amount) === figure);
+  };
 }
 
 /**
@@ -65,11 +79,11 @@ export function findEntries(
   const found: Transaction[] = [];
   for (const { rows } of bucketsIn(ledger, filter)) {
     if (!rows) continue;
-    const notes = tests.length > 0 ? notesOf(rows) : [];
-    let at = 0;
-    for (const row of rows) {
-      const note = notes[at++] ?? '';
-      if (!tests.every((test) => test(row, note)) || !passes(row)) continue;
+    const matches = tests.map((testFor) => testFor(rows));
+    const wanted =
+      tests.length > 0 ? rows.filter((row, place) => matches.every((test) => test(row, place))) : rows;
+    for (const row of wanted) {
+      if (!passes(row)) continue;
       if (found.push(row) >= limit) return found;
     }
   }
