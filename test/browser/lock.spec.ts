@@ -1,4 +1,5 @@
 import { put } from '@cardfold/core/rows';
+import { button } from './support/entry.ts';
 import {
   anAccount,
   anEntry,
@@ -14,7 +15,6 @@ const PIN = '2580';
 const BALANCE = '€4,321.00';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const lock = (page) => heading(page, 'Enter your PIN');
 
 async function press(page, digits) {

@@ -3,9 +3,7 @@ import { newPlan } from '@cardfold/core/cards';
 import { put, UNSAVED } from '@cardfold/core/rows';
 import { button, saveEntry, tapKeys } from './support/entry.ts';
 import { anAccount, anEntry, expect, expectAccessible, nextId, shown, test } from './support/index.ts';
-
-/** Brings on a device's next sync. */
-const poll = (page) => page.clock.fastForward(10_000);
+import { nextSync } from './support/sharing.ts';
 
 async function contribute(page, amount) {
   await button(page, 'Add contribution').click();
@@ -50,7 +48,7 @@ test('two offline contributions to one goal both count, and one can be removed',
   for (const device of [page, second]) await device.context().setOffline(false);
   await expect.poll(() => user.rows('goal')).toMatchObject([{ saved: '400.00' }]);
   for (const device of [page, second]) {
-    await poll(device);
+    await nextSync(device);
     await expect(device.getByTestId('goal-progress')).toContainText('€400.00 of €1,000.0040%€100.00 a month');
   }
   await expectAccessible(page);
@@ -100,7 +98,7 @@ test('a note is written, linked to an entry, found on a second device, edited an
   await button(second, 'Save').click();
   await expect.poll(async () => JSON.stringify(await user.rows('note'))).toContain('until 2030');
 
-  await poll(page);
+  await nextSync(page);
   await page.getByRole('searchbox').fill('garanti');
   await expect(page.getByRole('link', { name: /Jonas/ })).toHaveCount(0);
   await expectAccessible(page);

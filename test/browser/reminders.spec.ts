@@ -1,8 +1,8 @@
 import { aCard } from '../../packages/core/test/card-builders.ts';
 import { aReminder } from '../../packages/core/test/reminder-builders.ts';
+import { button } from './support/entry.ts';
 import { anAccount, anEntry, expect, expectAccessible, shown, test } from './support/index.ts';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const item = (page, name) => page.getByRole('link', { name });
 
 async function choose(page, field, choice) {

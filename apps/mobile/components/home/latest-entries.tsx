@@ -1,5 +1,4 @@
 import { rowsIn } from '@cardfold/core/ledger';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { EntryItem } from '@/components/transactions/entry-item';
@@ -14,12 +13,10 @@ const SHOWN = 6;
 export function LatestEntries() {
   const { t } = useTranslation();
   const showEntries = useShowEntries();
-  const latest = useAppSelector(
+  const rows = useAppSelector(
     (state) => rowsIn(selectLedger(state), { to: selectToday(state) }, undefined, SHOWN),
     shallowEqual,
   );
-  // The new balance gets the first frame after a Save.
-  const rows = useDeferredValue(latest);
   return (
     <Section
       title={t('home.latest')}

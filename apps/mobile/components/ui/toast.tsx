@@ -1,4 +1,4 @@
-import { createContext, startTransition, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTES, RADIUS, SHADOW, SIZE, SPACE } from '@/constants/theme';
@@ -27,8 +27,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const wide = useIsWide();
   const [toast, setToast] = useState<Toast | null>(null);
   const [show] = useState(
-    (): ShowToast => (message, action) =>
-      startTransition(() => setToast(message ? { message, action } : null)),
+    (): ShowToast => (message, action) => setToast(message ? { message, action } : null),
   );
 
   useEffect(() => {
