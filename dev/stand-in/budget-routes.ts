@@ -32,7 +32,7 @@ export function budgetRoutes({ rows, callerOf, writeFor, send }: Backend, public
       '/:id',
       inBudget(200, (write, id, { body }) => rules.changeBudget(write, id, read(budgetPatchSchema, body))),
     )
-    .delete('/:id', inBudget(204, rules.deleteBudget))
+    .delete('/:id', inBudget(204, rules.dissolveBudget))
     .post(
       '/:id/invites',
       mailInvitation,
@@ -46,7 +46,7 @@ export function budgetRoutes({ rows, callerOf, writeFor, send }: Backend, public
     )
     .delete(
       '/:id/members/:userId',
-      inBudget(204, (write, id, request) => rules.removeMember(write, id, idIn(request, 'userId'))),
+      inBudget(204, (write, id, request) => rules.endMembership(write, id, idIn(request, 'userId'))),
     )
     .put(
       '/:id/accounts/:accountId',

@@ -62,8 +62,8 @@ export class BudgetsController {
 
   @Delete(':id/members/:userId')
   @HttpCode(204)
-  removeMember(@UserId() userId: string, @IdParam('id') id: string, @IdParam('userId') memberId: string) {
-    return this.budgets.removeMember(userId, id, memberId);
+  endMembership(@UserId() userId: string, @IdParam('id') id: string, @IdParam('userId') memberId: string) {
+    return this.budgets.endMembership(userId, id, memberId);
   }
 
   @Put(':id/accounts/:accountId')

@@ -28,7 +28,7 @@ export class BudgetsService {
   }
 
   delete(userId: Id, id: Id): Promise<void> {
-    return this.rows.write({ ...inBudget(userId, id), rule: (write) => rules.deleteBudget(write, id) });
+    return this.rows.write({ ...inBudget(userId, id), rule: (write) => rules.dissolveBudget(write, id) });
   }
 
   /** The e-mail goes first, so nobody is added without being told, and no lock waits on the mail server. */
@@ -50,10 +50,10 @@ export class BudgetsService {
     });
   }
 
-  removeMember(userId: Id, id: Id, memberId: Id): Promise<void> {
+  endMembership(userId: Id, id: Id, memberId: Id): Promise<void> {
     return this.rows.write({
       ...inBudget(userId, id),
-      rule: (write) => rules.removeMember(write, id, memberId),
+      rule: (write) => rules.endMembership(write, id, memberId),
     });
   }
 

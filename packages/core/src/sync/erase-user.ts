@@ -1,6 +1,6 @@
 import { KINDS, put, type Id, type Transaction } from '../rows/index.ts';
 import { linksOf, relink, sidesOf } from './references.ts';
-import { deleteBudget, signedInUser } from './sharing.ts';
+import { dissolveBudget, signedInUser } from './sharing.ts';
 import { withoutReceiver, withoutSender } from './visibility.ts';
 import type { World, Write } from './world.ts';
 
@@ -36,7 +36,7 @@ export function eraseUser(write: Write): void {
   for (const plan of world.all('instalmentPlan')) {
     if (isTheirs(plan.accountId)) world.remove('instalmentPlan', plan.id);
   }
-  for (const budget of world.all('budget')) if (budget.ownerId === userId) deleteBudget(write, budget.id);
+  for (const budget of world.all('budget')) if (budget.ownerId === userId) dissolveBudget(write, budget.id);
   for (const membership of world.all('membership')) {
     if (membership.email === email) world.remove('membership', membership.id);
   }

@@ -45,7 +45,7 @@ export function changeBudget(write: Write, budgetId: Id, patch: BudgetPatch): Bu
   return budget;
 }
 
-export function deleteBudget(write: Write, budgetId: Id): void {
+export function dissolveBudget(write: Write, budgetId: Id): void {
   const { world } = write;
   world.remove('budget', ownBudget(write, budgetId).id);
   for (const { id } of membershipsOf(world, budgetId)) world.remove('membership', id);
@@ -103,7 +103,7 @@ export function acceptInvitations(write: Write): void {
 }
 
 /** The membership stays, as `removed`, because it names the author of the entries left behind. */
-export function removeMember(write: Write, budgetId: Id, memberId: Id): void {
+export function endMembership(write: Write, budgetId: Id, memberId: Id): void {
   const { world, userId } = write;
   const budget = memberId === userId ? joinedBudget(write, budgetId) : ownBudget(write, budgetId);
   if (memberId === budget.ownerId) throw new ApiError('forbidden');
