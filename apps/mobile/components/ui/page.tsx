@@ -74,6 +74,7 @@ export function Page({ title, actions, footer, broad, fixed, onRefresh, children
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            style={wide && !!footer && styles.hugging}
             contentContainerStyle={[column, styles.content]}
             refreshControl={
               onRefresh && Platform.OS !== 'web' ? (
@@ -98,6 +99,8 @@ export function Page({ title, actions, footer, broad, fixed, onRefresh, children
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
+  // In a tall window, Save follows its form instead of waiting at the bottom.
+  hugging: { flexGrow: 0 },
   column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   broad: { maxWidth: SIZE.columns },
   header: { minHeight: 60, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
